@@ -1,4 +1,5 @@
-import { UTCDate } from '@date-fns/utc';
+// The full UTCDate builds Intl formatters when its module loads.
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMonths as addMonthsToInstant } from 'date-fns/addMonths';
 import { getDaysInMonth as getDaysInMonthOfInstant } from 'date-fns/getDaysInMonth';
 
@@ -75,7 +76,7 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 
 /** Clamps to the end of a shorter month: 2024-01-31 plus one month is 2024-02-29. */
 export function addMonths(date: IsoDate, monthCount: number): IsoDate {
-  const shifted = addMonthsToInstant(new UTCDate(getEpochDay(date) * MS_PER_DAY), monthCount);
+  const shifted = addMonthsToInstant(new UTCDateMini(getEpochDay(date) * MS_PER_DAY), monthCount);
   return getDateOfEpochDay(shifted.getTime() / MS_PER_DAY);
 }
 
@@ -85,7 +86,7 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 }
 
 export function getDaysInMonth({ year, month }: YearMonth): number {
-  return getDaysInMonthOfInstant(new UTCDate(year, month - 1));
+  return getDaysInMonthOfInstant(new UTCDateMini(year, month - 1));
 }
 
 /** 0 (Sunday) to 6 (Saturday). */
