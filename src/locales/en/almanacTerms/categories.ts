@@ -1,0 +1,41 @@
+import type { AlmanacCategory } from '@/types/almanacTerms';
+import type { Term } from '@/types/term';
+
+import { createTerm, createTranslatedTerm } from './createTerm';
+
+export const categories: Record<AlmanacCategory, Term> = {
+  solarTerm: createTranslatedTerm('二十四節気', 'nijūshi sekki', 'Solar term'),
+  microseason: createTranslatedTerm('七十二候', 'shichijūni kō', 'Microseason'),
+  zassetsu: createTranslatedTerm('雑節', 'zassetsu', 'Seasonal marker'),
+  lunarDate: createTranslatedTerm('旧暦', 'kyūreki', 'Lunar date'),
+  leapMonth: createTranslatedTerm('閏月', 'urūzuki', 'Leap month'),
+  monthName: createTranslatedTerm('和風月名', 'wafū getsumei', 'Traditional month name'),
+  era: createTranslatedTerm('元号', 'gengō', 'Era name'),
+  holiday: createTranslatedTerm('祝日', 'shukujitsu', 'Public holiday'),
+  rokuyo: createTerm('六曜', 'rokuyō', 'Six-day cycle'),
+  selectedDay: createTranslatedTerm('選日', 'senjitsu', 'Lucky and unlucky days'),
+  pillar: createTranslatedTerm('干支', 'kanshi', 'Stem and branch'),
+  yearPillar: createTranslatedTerm('年柱', 'nenchū', 'Year pillar'),
+  monthPillar: createTranslatedTerm('月柱', 'getchū', 'Month pillar'),
+  dayPillar: createTranslatedTerm('日柱', 'nitchū', 'Day pillar'),
+  hourPillar: createTranslatedTerm('時柱', 'jichū', 'Hour pillar'),
+  hassen: createTerm('八専', 'hassen', 'Eight unmixed days'),
+  hassenMabi: createTerm('八専の間日', 'hassen no mabi', 'Exempt day of hassen', 'Hassen exempt day'),
+  doyo: createTerm('土用', 'doyō', 'Turn of the season'),
+  doyoMabi: createTerm('土用の間日', 'doyō no mabi', 'Exempt day of doyō', 'Doyō exempt day'),
+  mabi: createTranslatedTerm('間日', 'mabi', 'Exempt day'),
+  tenchusatsu: createTerm('天中殺', 'tenchūsatsu', 'Personal fallow time'),
+  choku: createTranslatedTerm('十二直', 'jūnichoku', 'Twelve day signs'),
+  mansion: createTranslatedTerm('二十八宿', 'nijūhasshuku', 'Lunar mansion'),
+  nineStar: createTranslatedTerm('九星', 'kyūsei', 'Nine stars'),
+  yearStar: createTranslatedTerm('年の九星', 'toshi no kyūsei', 'Year star'),
+  monthStar: createTranslatedTerm('月の九星', 'tsuki no kyūsei', 'Month star'),
+  dayStar: createTranslatedTerm('日の九星', 'hi no kyūsei', 'Day star'),
+  moonPhase: createTranslatedTerm('月の満ち欠け', 'tsuki no michikake', 'Moon phase'),
+  moonAge: createTranslatedTerm('月齢', 'getsurei', 'Moon age'),
+  voidOfCourse: { ruby: 'Void of course', label: 'Void of course' },
+  mercuryRetrograde: createTranslatedTerm('水星逆行', 'suisei gyakkō', 'Mercury retrograde'),
+  mercuryDirect: createTranslatedTerm('水星順行', 'suisei junkō', 'Mercury direct'),
+  sunrise: createTranslatedTerm('日の出', 'hinode', 'Sunrise'),
+  sunset: createTranslatedTerm('日の入', 'hinoiri', 'Sunset'),
+};

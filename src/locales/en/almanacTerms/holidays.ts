@@ -1,0 +1,66 @@
+import type { Holiday } from '@/domain/almanac';
+import type { Term } from '@/types/term';
+
+import { createTranslatedTerm } from './createTerm';
+
+export const holidays: Record<Holiday, Term> = {
+  newYearsDay: createTranslatedTerm('元日', 'ganjitsu', 'New Year’s Day'),
+  comingOfAgeDay: createTranslatedTerm('成人の日', 'seijin no hi', 'Coming of Age Day'),
+  foundationDay: createTranslatedTerm('建国記念の日', 'kenkoku kinen no hi', 'National Foundation Day'),
+  emperorsBirthday: createTranslatedTerm('天皇誕生日', 'tennō tanjōbi', 'Emperor’s Birthday'),
+  vernalEquinoxDay: createTranslatedTerm('春分の日', 'shunbun no hi', 'Vernal Equinox Day'),
+  showaDay: createTranslatedTerm('昭和の日', 'Shōwa no hi', 'Shōwa Day'),
+  constitutionDay: createTranslatedTerm('憲法記念日', 'kenpō kinenbi', 'Constitution Memorial Day'),
+  greeneryDay: createTranslatedTerm('みどりの日', 'midori no hi', 'Greenery Day'),
+  childrensDay: createTranslatedTerm('こどもの日', 'kodomo no hi', 'Children’s Day'),
+  marineDay: createTranslatedTerm('海の日', 'umi no hi', 'Marine Day'),
+  mountainDay: createTranslatedTerm('山の日', 'yama no hi', 'Mountain Day'),
+  respectForTheAgedDay: createTranslatedTerm('敬老の日', 'keirō no hi', 'Respect for the Aged Day'),
+  autumnalEquinoxDay: createTranslatedTerm('秋分の日', 'shūbun no hi', 'Autumnal Equinox Day'),
+  healthAndSportsDay: createTranslatedTerm('体育の日', 'taiiku no hi', 'Health and Sports Day'),
+  sportsDay: createTranslatedTerm('スポーツの日', 'supōtsu no hi', 'Sports Day'),
+  cultureDay: createTranslatedTerm('文化の日', 'bunka no hi', 'Culture Day'),
+  labourThanksgivingDay: createTranslatedTerm(
+    '勤労感謝の日',
+    'kinrō kansha no hi',
+    'Labour Thanksgiving Day',
+  ),
+  substituteHoliday: createTranslatedTerm('振替休日', 'furikae kyūjitsu', 'Substitute holiday'),
+  citizensHoliday: createTranslatedTerm('国民の休日', 'kokumin no kyūjitsu', 'Citizens’ holiday'),
+  akihitoWedding: createTranslatedTerm('結婚の儀', 'kekkon no gi', 'Wedding of Crown Prince Akihito'),
+  showaFuneral: createTranslatedTerm('大喪の礼', 'taisō no rei', 'Funeral of Emperor Shōwa'),
+  enthronementCeremony: createTranslatedTerm(
+    '即位礼正殿の儀',
+    'sokuirei seiden no gi',
+    'Enthronement Ceremony',
+  ),
+  naruhitoWedding: createTranslatedTerm('結婚の儀', 'kekkon no gi', 'Wedding of Crown Prince Naruhito'),
+  accessionDay: createTranslatedTerm('即位の日', 'sokui no hi', 'Accession Day'),
+};
+
+export const holidayShortLabels: Record<Holiday, string> = {
+  newYearsDay: 'New Year',
+  comingOfAgeDay: 'Adults',
+  foundationDay: 'Founding',
+  emperorsBirthday: 'Emperor',
+  vernalEquinoxDay: 'Equinox',
+  showaDay: 'Shōwa',
+  constitutionDay: 'Constit.',
+  greeneryDay: 'Greenery',
+  childrensDay: 'Children',
+  marineDay: 'Marine',
+  mountainDay: 'Mountain',
+  respectForTheAgedDay: 'Elders',
+  autumnalEquinoxDay: 'Equinox',
+  healthAndSportsDay: 'Sports',
+  sportsDay: 'Sports',
+  cultureDay: 'Culture',
+  labourThanksgivingDay: 'Labour',
+  substituteHoliday: 'Holiday',
+  citizensHoliday: 'Holiday',
+  akihitoWedding: 'Wedding',
+  showaFuneral: 'Funeral',
+  enthronementCeremony: 'Ceremony',
+  naruhitoWedding: 'Wedding',
+  accessionDay: 'Accession',
+};

@@ -1,0 +1,41 @@
+import type { AlmanacCategory } from '@/types/almanacTerms';
+import type { Term } from '@/types/term';
+
+import { createTerm } from './createTerm';
+
+export const categories: Record<AlmanacCategory, Term> = {
+  solarTerm: createTerm('{二十四節気|にじゅうしせっき}'),
+  microseason: createTerm('{七十二候|しちじゅうにこう}'),
+  zassetsu: createTerm('{雑節|ざっせつ}'),
+  lunarDate: createTerm('{旧暦|きゅうれき}'),
+  leapMonth: createTerm('{閏月|うるうづき}'),
+  monthName: createTerm('{和風月名|わふうげつめい}'),
+  era: createTerm('{元号|げんごう}'),
+  holiday: createTerm('{祝日|しゅくじつ}'),
+  rokuyo: createTerm('{六曜|ろくよう}'),
+  selectedDay: createTerm('{選日|せんじつ}'),
+  pillar: createTerm('{干支|かんし}'),
+  yearPillar: createTerm('{年柱|ねんちゅう}'),
+  monthPillar: createTerm('{月柱|げっちゅう}'),
+  dayPillar: createTerm('{日柱|にっちゅう}'),
+  hourPillar: createTerm('{時柱|じちゅう}'),
+  hassen: createTerm('{八専|はっせん}'),
+  hassenMabi: createTerm('{八専|はっせん}の{間日|まび}'),
+  doyo: createTerm('{土用|どよう}'),
+  doyoMabi: createTerm('{土用|どよう}の{間日|まび}'),
+  mabi: createTerm('{間日|まび}'),
+  tenchusatsu: createTerm('{天中殺|てんちゅうさつ}'),
+  choku: createTerm('{十二直|じゅうにちょく}'),
+  mansion: createTerm('{二十八宿|にじゅうはっしゅく}'),
+  nineStar: createTerm('{九星|きゅうせい}'),
+  yearStar: createTerm('{年|とし}の{九星|きゅうせい}'),
+  monthStar: createTerm('{月|つき}の{九星|きゅうせい}'),
+  dayStar: createTerm('{日|ひ}の{九星|きゅうせい}'),
+  moonPhase: createTerm('{月|つき}の{満|み}ち{欠|か}け'),
+  moonAge: createTerm('{月齢|げつれい}'),
+  voidOfCourse: createTerm('ボイド'),
+  mercuryRetrograde: createTerm('{水星逆行|すいせいぎゃっこう}'),
+  mercuryDirect: createTerm('{水星順行|すいせいじゅんこう}'),
+  sunrise: createTerm('{日|ひ}の{出|で}'),
+  sunset: createTerm('{日|ひ}の{入|いり}'),
+};

@@ -1,0 +1,58 @@
+import type { Holiday } from '@/domain/almanac';
+import type { Term } from '@/types/term';
+
+import { createTerm } from './createTerm';
+
+export const holidays: Record<Holiday, Term> = {
+  newYearsDay: createTerm('{元日|がんじつ}'),
+  comingOfAgeDay: createTerm('{成人|せいじん}の{日|ひ}'),
+  foundationDay: createTerm('{建国記念|けんこくきねん}の{日|ひ}'),
+  emperorsBirthday: createTerm('{天皇誕生日|てんのうたんじょうび}'),
+  vernalEquinoxDay: createTerm('{春分|しゅんぶん}の{日|ひ}'),
+  showaDay: createTerm('{昭和|しょうわ}の{日|ひ}'),
+  constitutionDay: createTerm('{憲法記念日|けんぽうきねんび}'),
+  greeneryDay: createTerm('みどりの{日|ひ}'),
+  childrensDay: createTerm('こどもの{日|ひ}'),
+  marineDay: createTerm('{海|うみ}の{日|ひ}'),
+  mountainDay: createTerm('{山|やま}の{日|ひ}'),
+  respectForTheAgedDay: createTerm('{敬老|けいろう}の{日|ひ}'),
+  autumnalEquinoxDay: createTerm('{秋分|しゅうぶん}の{日|ひ}'),
+  healthAndSportsDay: createTerm('{体育|たいいく}の{日|ひ}'),
+  sportsDay: createTerm('スポーツの{日|ひ}'),
+  cultureDay: createTerm('{文化|ぶんか}の{日|ひ}'),
+  labourThanksgivingDay: createTerm('{勤労感謝|きんろうかんしゃ}の{日|ひ}'),
+  substituteHoliday: createTerm('{振替休日|ふりかえきゅうじつ}'),
+  citizensHoliday: createTerm('{国民|こくみん}の{休日|きゅうじつ}'),
+  akihitoWedding: createTerm('{皇太子|こうたいし}{明仁|あきひと}{親王|しんのう}の{結婚|けっこん}の{儀|ぎ}'),
+  showaFuneral: createTerm('{昭和|しょうわ}{天皇|てんのう}の{大喪|たいそう}の{礼|れい}'),
+  enthronementCeremony: createTerm('{即位礼|そくいれい}{正殿|せいでん}の{儀|ぎ}'),
+  naruhitoWedding: createTerm('{皇太子|こうたいし}{徳仁|なるひと}{親王|しんのう}の{結婚|けっこん}の{儀|ぎ}'),
+  accessionDay: createTerm('{即位|そくい}の{日|ひ}'),
+};
+
+export const holidayShortLabels: Record<Holiday, string> = {
+  newYearsDay: '元日',
+  comingOfAgeDay: '成人の日',
+  foundationDay: '建国記念',
+  emperorsBirthday: '天皇誕生日',
+  vernalEquinoxDay: '春分の日',
+  showaDay: '昭和の日',
+  constitutionDay: '憲法記念日',
+  greeneryDay: 'みどりの日',
+  childrensDay: 'こどもの日',
+  marineDay: '海の日',
+  mountainDay: '山の日',
+  respectForTheAgedDay: '敬老の日',
+  autumnalEquinoxDay: '秋分の日',
+  healthAndSportsDay: '体育の日',
+  sportsDay: 'スポーツ',
+  cultureDay: '文化の日',
+  labourThanksgivingDay: '勤労感謝',
+  substituteHoliday: '振替休日',
+  citizensHoliday: '国民の休日',
+  akihitoWedding: '結婚の儀',
+  showaFuneral: '大喪の礼',
+  enthronementCeremony: '即位礼',
+  naruhitoWedding: '結婚の儀',
+  accessionDay: '即位の日',
+};
