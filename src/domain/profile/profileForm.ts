@@ -1,0 +1,85 @@
+import { parseBirthDate } from './birthDate';
+import { formatBirthTime, parseBirthTime } from './birthTime';
+import { normalizeName, normalizeNameReading } from './name';
+import { formatPostalCode, normalizePostalCode, parsePostalCode } from './postalCode';
+import { normalizeTypedText } from './typedText';
+import type { Home, Municipality, Person, Profile } from './types';
+
+/** Each field as typed; an empty string means that it is not set. */
+export interface ProfileFormValues {
+  postalCode: string;
+  birthDate: string;
+  birthTime: string;
+  familyName: string;
+  givenName: string;
+  familyNameKana: string;
+  givenNameKana: string;
+}
+
+/** @param postalCode Seven digits. */
+export type MunicipalityLookup = (postalCode: string) => Municipality | null;
+
+export interface CreateProfileOptions {
+  previousProfile: Profile;
+  findMunicipality: MunicipalityLookup;
+}
+
+export function getProfileFormValues({ home, person }: Profile): ProfileFormValues {
+  return {
+    postalCode: home ? formatPostalCode(home.postalCode) : '',
+    birthDate: person.birthDate?.replace(/-/g, '/') ?? '',
+    birthTime: person.birthTime ? formatBirthTime(person.birthTime) : '',
+    familyName: person.familyName ?? '',
+    givenName: person.givenName ?? '',
+    familyNameKana: person.familyNameKana ?? '',
+    givenNameKana: person.givenNameKana ?? '',
+  };
+}
+
+/** The message omits the field's value, since no profile value may reach a log. */
+function createFieldError(field: keyof ProfileFormValues): RangeError {
+  return new RangeError(`values.${field} is invalid; validate values with createProfileSchema first`);
+}
+
+function parseOptionalField<Value>(
+  values: ProfileFormValues,
+  field: keyof ProfileFormValues,
+  parseText: (text: string) => Value | null,
+): Value | null {
+  if (normalizeTypedText(values[field]) === '') return null;
+  const value = parseText(values[field]);
+  if (value === null) throw createFieldError(field);
+  return value;
+}
+
+function createHome(text: string, { previousProfile, findMunicipality }: CreateProfileOptions): Home | null {
+  if (normalizePostalCode(text) === '') return null;
+  const postalCode = parsePostalCode(text);
+  const municipality = postalCode && findMunicipality(postalCode);
+  if (!postalCode || !municipality) throw createFieldError('postalCode');
+
+  const previousHome = previousProfile.home;
+  const exactPoint = previousHome?.postalCode === postalCode ? previousHome.exactPoint : null;
+  return { postalCode, municipality, exactPoint };
+}
+
+function createPerson(values: ProfileFormValues): Person {
+  return {
+    birthDate: parseOptionalField(values, 'birthDate', parseBirthDate),
+    birthTime: parseOptionalField(values, 'birthTime', parseBirthTime),
+    familyName: normalizeName(values.familyName) || null,
+    givenName: normalizeName(values.givenName) || null,
+    familyNameKana: normalizeNameReading(values.familyNameKana) || null,
+    givenNameKana: normalizeNameReading(values.givenNameKana) || null,
+  };
+}
+
+/**
+ * Converts values that passed `createProfileSchema`. The exact home point is kept only while the postal code
+ * is unchanged.
+ *
+ * @throws RangeError if the postal code, date or time cannot be read, so that a saved value is never erased.
+ */
+export function createProfile(values: ProfileFormValues, options: CreateProfileOptions): Profile {
+  return { home: createHome(values.postalCode, options), person: createPerson(values) };
+}
