@@ -1,0 +1,7 @@
+export {
+  findMunicipalityByCode,
+  findMunicipalityByPostalCode,
+  findNearestMunicipality,
+  listMunicipalities,
+} from './lookup';
+export { searchMunicipalities } from './search';

@@ -1,0 +1,87 @@
+import type { Municipality } from '@/domain/profile';
+
+import { loadSearchKeyFile } from './files';
+import { getPrefectureIndex, listMunicipalities } from './lookup';
+import { createSearchKey, KEY_SEPARATOR } from './searchKey';
+
+/** How a term matches a municipality. The ranks of a query's terms are added, and lower is better. */
+const RANKS = {
+  wholeName: 1,
+  wholePrefecture: 2,
+  nameStart: 3,
+  prefectureStart: 4,
+  namePart: 5,
+  none: Infinity,
+};
+
+const WORD_SEPARATOR_PATTERN = /[\s,、，/／]+/;
+/** Words that follow a name but are in no key. */
+const ENGLISH_SUFFIX_PATTERN = /[\s-](?:city|ward|town|village|prefecture)\b/gi;
+/** The county of a written address: 北海道虻田郡ニセコ町. */
+const COUNTY_PATTERN = /^.+郡(?=.)/;
+
+type RankFunction = (nameKeys: string, prefectureIndex: number) => number;
+
+function getPrefectureRank(keys: readonly string[], term: string): number {
+  if (keys.includes(term)) return RANKS.wholePrefecture;
+  return keys.some((key) => key.startsWith(term)) ? RANKS.prefectureStart : RANKS.none;
+}
+
+function createRankFunction(term: string): RankFunction {
+  const prefectureRanks = loadSearchKeyFile().prefectureKeys.map((keys) => getPrefectureRank(keys, term));
+  const keyStart = KEY_SEPARATOR + term;
+  const wholeKey = keyStart + KEY_SEPARATOR;
+
+  function getNameRank(nameKeys: string): number {
+    if (!nameKeys.includes(term)) return RANKS.none;
+    if (nameKeys.includes(wholeKey)) return RANKS.wholeName;
+    return nameKeys.includes(keyStart) ? RANKS.nameStart : RANKS.namePart;
+  }
+
+  return (nameKeys, prefectureIndex) =>
+    Math.min(getNameRank(nameKeys), prefectureRanks[prefectureIndex] ?? RANKS.none);
+}
+
+/** Each way to read `term` as an address without spaces: 東京都千代田区 gives 東京都 and 千代田区. */
+function splitAddress(term: string): string[][] {
+  const prefectureSplits = loadSearchKeyFile()
+    .prefectureKeys.flat()
+    .filter((key) => term.startsWith(key) && term !== key)
+    .map((key) => [key, term.slice(key.length)]);
+  return [[term], ...prefectureSplits].flatMap((terms) =>
+    COUNTY_PATTERN.test(term) ? [terms, terms.map((part) => part.replace(COUNTY_PATTERN, ''))] : [terms],
+  );
+}
+
+/** The lists of terms that `query` can mean. A municipality must match every term of one list. */
+function listInterpretations(query: string): string[][] {
+  const words = query.replace(ENGLISH_SUFFIX_PATTERN, ' ').split(WORD_SEPARATOR_PATTERN);
+  const terms = words.map(createSearchKey).filter((term) => term !== '');
+  if (terms.length === 0) return [];
+  const addresses = splitAddress(createSearchKey(words.join('')));
+  return terms.length > 1 ? [terms, ...addresses] : addresses;
+}
+
+/**
+ * Finds municipalities by kanji, kana or romaji, with or without the prefecture. The best matches come first,
+ * and equal ones are in code order. A blank query lists every municipality.
+ */
+export function searchMunicipalities(query: string): readonly Municipality[] {
+  if (query.trim() === '') return listMunicipalities();
+
+  const { municipalityKeys } = loadSearchKeyFile();
+  const interpretations = listInterpretations(query).map((terms) => terms.map(createRankFunction));
+  const matchesByRank: Municipality[][] = [];
+
+  listMunicipalities().forEach((municipality, index) => {
+    const nameKeys = municipalityKeys[index] ?? '';
+    const prefectureIndex = getPrefectureIndex(municipality.code);
+    let bestRank = RANKS.none;
+    for (const rankFunctions of interpretations) {
+      const rank = rankFunctions.reduce((sum, getRank) => sum + getRank(nameKeys, prefectureIndex), 0);
+      bestRank = Math.min(bestRank, rank);
+    }
+    if (bestRank !== RANKS.none) (matchesByRank[bestRank] ??= []).push(municipality);
+  });
+  return matchesByRank.flat();
+}
