@@ -1,0 +1,4 @@
+export * from './fetchWeather';
+export * from './JmaWeatherClient';
+export * from './WeatherClient';
+export * from './weatherLabel';
