@@ -1,0 +1,3 @@
+export * from './eventsOnDate';
+export * from './spans';
+export type * from './types';
