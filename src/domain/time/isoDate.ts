@@ -64,6 +64,12 @@ export function assertSupportedDate(date: string): void {
   }
 }
 
+/** `getEpochDay` for a date that is not yet validated; throws like `assertSupportedDate`. */
+export function getSupportedEpochDay(date: string): number {
+  assertSupportedDate(date);
+  return getEpochDay(date);
+}
+
 export function assertSupportedYear(year: number): void {
   if (!isSupportedYear(year)) {
     throw new RangeError(`year ${year} is not an integer from ${MIN_YEAR} to ${MAX_YEAR}`);

@@ -13,8 +13,13 @@ export interface TimeOfDay {
 
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
+/** The epoch day of the date in Japan at `timeMs`, a Unix time. */
+export function getJapanEpochDay(timeMs: number): number {
+  return Math.floor((timeMs + JAPAN_OFFSET_MS) / MS_PER_DAY);
+}
+
 export function getJapanDate(instant: Date): IsoDate {
-  return getDateOfEpochDay(Math.floor((instant.getTime() + JAPAN_OFFSET_MS) / MS_PER_DAY));
+  return getDateOfEpochDay(getJapanEpochDay(instant.getTime()));
 }
 
 /** The instant of `time` on `date` in Japan; by default the start of the date. */

@@ -1,0 +1,76 @@
+// Planets, the horizon and the root finder, from the only file that imports astronomy-engine. Times are Unix
+// times.
+import {
+  type AstroTime,
+  Body,
+  Ecliptic,
+  GeoVector,
+  MakeTime,
+  Observer,
+  Search,
+  SearchRiseSet,
+  SetDeltaTFunction,
+} from 'astronomy-engine';
+
+import type { Coordinates } from '../geo';
+import { MS_PER_DAY } from '../time';
+import { getDeltaTSeconds, J2000_MS } from './series';
+
+// prettier-ignore
+export const PLANETS = [
+  'Mercury', 'Venus', 'Mars', 'Jupiter', 'Saturn', 'Uranus', 'Neptune', 'Pluto',
+] as const;
+export type Planet = (typeof PLANETS)[number];
+
+// Both libraries must place an instant at the same dynamical time.
+SetDeltaTFunction((days) => getDeltaTSeconds(J2000_MS + days * MS_PER_DAY));
+
+function convertToAstroTime(timeMs: number): AstroTime {
+  return MakeTime((timeMs - J2000_MS) / MS_PER_DAY);
+}
+
+function convertToTimeMs(time: AstroTime): number {
+  return J2000_MS + time.ut * MS_PER_DAY;
+}
+
+/** Apparent geocentric longitude, in [0, 360). */
+export function getPlanetLongitudeDeg(planet: Planet, timeMs: number): number {
+  return Ecliptic(GeoVector(Body[planet], convertToAstroTime(timeMs), true)).elon;
+}
+
+/**
+ * When the Sun's upper limb crosses the sea-level horizon, with standard refraction, in the 24 hours from
+ * `startMs`; `null` in a polar day or night.
+ */
+export function findHorizonCrossingMs(
+  direction: 'rise' | 'set',
+  { lat, lon }: Coordinates,
+  startMs: number,
+): number | null {
+  const observer = new Observer(lat, lon, 0);
+  const time = SearchRiseSet(
+    Body.Sun,
+    observer,
+    direction === 'rise' ? 1 : -1,
+    convertToAstroTime(startMs),
+    1,
+  );
+  return time && convertToTimeMs(time);
+}
+
+/** When `getValue` rises through zero, to a second. It must do so exactly once from `startMs` to `endMs`. */
+export function findAscendingRootMs(
+  getValue: (timeMs: number) => number,
+  startMs: number,
+  endMs: number,
+): number {
+  const root = Search(
+    (time) => getValue(convertToTimeMs(time)),
+    convertToAstroTime(startMs),
+    convertToAstroTime(endMs),
+  );
+  if (root === null) {
+    throw new RangeError(`getValue has no ascending root from startMs ${startMs} to endMs ${endMs}`);
+  }
+  return convertToTimeMs(root);
+}
