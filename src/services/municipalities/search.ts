@@ -18,7 +18,7 @@ const WORD_SEPARATOR_PATTERN = /[\s,、，/／]+/;
 /** Words that follow a name but are in no key. */
 const ENGLISH_SUFFIX_PATTERN = /[\s-](?:city|ward|town|village|prefecture)\b/gi;
 /** The county of a written address: 北海道虻田郡ニセコ町. */
-const COUNTY_PATTERN = /^.+郡(?=.)/;
+const COUNTY_PATTERN = /^.+郡(?=.+[町村]$)/;
 
 type RankFunction = (nameKeys: string, prefectureIndex: number) => number;
 
@@ -44,13 +44,11 @@ function createRankFunction(term: string): RankFunction {
 
 /** Each way to read `term` as an address without spaces: 東京都千代田区 gives 東京都 and 千代田区. */
 function splitAddress(term: string): string[][] {
-  const prefectureSplits = loadSearchKeyFile()
+  const prefectureKeys = loadSearchKeyFile()
     .prefectureKeys.flat()
-    .filter((key) => term.startsWith(key) && term !== key)
-    .map((key) => [key, term.slice(key.length)]);
-  return [[term], ...prefectureSplits].flatMap((terms) =>
-    COUNTY_PATTERN.test(term) ? [terms, terms.map((part) => part.replace(COUNTY_PATTERN, ''))] : [terms],
-  );
+    .filter((key) => term.startsWith(key) && term !== key);
+  if (prefectureKeys.length === 0) return [[term.replace(COUNTY_PATTERN, '')]];
+  return [[term], ...prefectureKeys.map((key) => [key, term.slice(key.length).replace(COUNTY_PATTERN, '')])];
 }
 
 /** The lists of terms that `query` can mean. A municipality must match every term of one list. */
@@ -62,9 +60,14 @@ function listInterpretations(query: string): string[][] {
   return terms.length > 1 ? [terms, ...addresses] : addresses;
 }
 
+function moveCitiesFirst(municipalities: readonly Municipality[]): Municipality[] {
+  const isCityOrWard = ({ name }: Municipality) => name.endsWith('市') || name.endsWith('区');
+  return [...municipalities.filter(isCityOrWard), ...municipalities.filter((item) => !isCityOrWard(item))];
+}
+
 /**
- * Finds municipalities by kanji, kana or romaji, with or without the prefecture. The best matches come first,
- * and equal ones are in code order. A blank query lists every municipality.
+ * Finds municipalities by kanji, kana or romaji, with or without the prefecture. The best matches come first;
+ * among equal ones, cities and wards precede towns and villages. A blank query lists every municipality.
  */
 export function searchMunicipalities(query: string): readonly Municipality[] {
   if (query.trim() === '') return listMunicipalities();
@@ -83,5 +86,5 @@ export function searchMunicipalities(query: string): readonly Municipality[] {
     }
     if (bestRank !== RANKS.none) (matchesByRank[bestRank] ??= []).push(municipality);
   });
-  return matchesByRank.flat();
+  return matchesByRank.flatMap(moveCitiesFirst);
 }
