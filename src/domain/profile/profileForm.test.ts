@@ -6,7 +6,7 @@ import type { Profile } from './types';
 
 const TYPED_VALUES: ProfileFormValues = {
   postalCode: '〒100ー0001',
-  birthDate: '1990/5/17',
+  birthDate: 'H2.5.17',
   birthTime: '午後3時半',
   familyName: ' 髙橋 ',
   givenName: '花子',

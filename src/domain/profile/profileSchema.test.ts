@@ -47,6 +47,7 @@ describe('createProfileSchema', () => {
     ['postalCode', '0000000', 'postalCodeUnknown'],
     ['birthDate', '1990/5', 'birthDateUnrecognized'],
     ['birthDate', '1990/2/30', 'birthDateImpossible'],
+    ['birthDate', 'H31.5.1', 'birthDateOutsideEra'],
     ['birthDate', '2026/3/6', 'birthDateInFuture'],
     ['birthDate', '1899/12/31', 'birthDateTooEarly'],
     ['birthTime', '25:00', 'birthTimeInvalid'],
