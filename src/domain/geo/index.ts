@@ -1,1 +1,3 @@
+export * from './angle';
 export type { Coordinates } from './coordinates';
+export * from './greatCircle';

@@ -1,0 +1,54 @@
+import { lazy, number, object, string, type ObjectSchema } from 'yup';
+
+import type { Coordinates } from '../geo';
+import { getHomeCoordinates, type Home } from '../profile';
+
+/** Holds no coordinates, so that a saved preset follows the home when it changes. */
+export interface HomeOrigin {
+  kind: 'home';
+}
+
+/** A municipality's centre. The label is looked up by code, in the current language. */
+export interface CityOrigin extends Coordinates {
+  kind: 'city';
+  municipalityCode: string;
+}
+
+export interface PointOrigin extends Coordinates {
+  kind: 'point';
+}
+
+export type Origin = HomeOrigin | CityOrigin | PointOrigin;
+
+const coordinateFields = {
+  lat: number().required().min(-90).max(90),
+  lon: number().required().min(-180).max(180),
+};
+
+const homeOriginSchema: ObjectSchema<HomeOrigin> = object({
+  kind: string<'home'>().required().oneOf(['home']),
+});
+
+const cityOriginSchema: ObjectSchema<CityOrigin> = object({
+  kind: string<'city'>().required().oneOf(['city']),
+  municipalityCode: string()
+    .required()
+    .matches(/^\d{5}$/),
+  ...coordinateFields,
+});
+
+const pointOriginSchema: ObjectSchema<PointOrigin> = object({
+  kind: string<'point'>().required().oneOf(['point']),
+  ...coordinateFields,
+});
+
+export const originSchema = lazy((value?: { kind?: unknown } | null) => {
+  if (value?.kind === 'home') return homeOriginSchema;
+  return value?.kind === 'city' ? cityOriginSchema : pointOriginSchema;
+});
+
+/** `null` for the home origin while no home is registered. */
+export function getOriginCoordinates(origin: Origin, home: Home | null): Coordinates | null {
+  if (origin.kind !== 'home') return origin;
+  return home && getHomeCoordinates(home);
+}
