@@ -1,0 +1,4 @@
+export * from './mapsUrl';
+export * from './place';
+export * from './placeTable';
+export * from './sectorResults';
