@@ -1,5 +1,5 @@
 import { isBearingInSector, type Sector } from '../direction';
-import { MIN_BEARING_DISTANCE_KM, roundBearingDeg } from '../geo';
+import { getAngleBetweenDeg, MIN_BEARING_DISTANCE_KM, roundBearingDeg } from '../geo';
 import type { Place } from './place';
 
 export interface SectorResult {
@@ -10,24 +10,41 @@ export interface SectorResult {
   displayedBearingDeg: number;
 }
 
-/** The first sector that contains both the exact and the displayed bearing, or -1. */
-function findSectorIndex(bearingDeg: number, sectors: readonly Sector[]): number {
-  return sectors.findIndex(
-    (sector) =>
-      isBearingInSector(bearingDeg, sector) && isBearingInSector(roundBearingDeg(bearingDeg), sector),
+interface IndexedSector extends Sector {
+  sectorIndex: number;
+}
+
+/** For each whole degree of bearing, the sectors that can overlap it, in their given order. */
+function groupSectorsByDegree(sectors: readonly Sector[]): IndexedSector[][] {
+  const indexedSectors = sectors.map((sector, sectorIndex) => ({ ...sector, sectorIndex }));
+  return Array.from({ length: 360 }, (_, degree) =>
+    indexedSectors.filter(
+      ({ centerDeg, widthDeg }) => getAngleBetweenDeg(degree, centerDeg) <= widthDeg / 2 + 1,
+    ),
+  );
+}
+
+function findSector(sectors: readonly IndexedSector[], exactDeg: number, displayedDeg: number) {
+  return sectors.find(
+    (sector) => isBearingInSector(exactDeg, sector) && isBearingInSector(displayedDeg, sector),
   );
 }
 
 /**
- * The `places` inside `sectors`, nearest first. A place on a shared edge is listed once, for the
- * earlier sector, and a place at the origin is left out.
+ * The `places` whose exact and displayed bearings are both inside a sector, nearest first. A place on a
+ * shared edge is listed once, for the earlier sector, and a place at the origin is left out.
  */
 export function selectSectorResults(places: readonly Place[], sectors: readonly Sector[]): SectorResult[] {
+  const sectorsByDegree = groupSectorsByDegree(sectors);
   const results: SectorResult[] = [];
+
   for (const place of places) {
-    const sectorIndex = findSectorIndex(place.bearingDeg, sectors);
-    if (sectorIndex === -1 || place.distanceKm < MIN_BEARING_DISTANCE_KM) continue;
-    results.push({ place, sectorIndex, displayedBearingDeg: roundBearingDeg(place.bearingDeg) });
+    const candidates = sectorsByDegree[Math.floor(place.bearingDeg)];
+    if (!candidates?.length || place.distanceKm < MIN_BEARING_DISTANCE_KM) continue;
+
+    const displayedBearingDeg = roundBearingDeg(place.bearingDeg);
+    const sector = findSector(candidates, place.bearingDeg, displayedBearingDeg);
+    if (sector) results.push({ place, sectorIndex: sector.sectorIndex, displayedBearingDeg });
   }
   return results.sort((first, second) => first.place.distanceKm - second.place.distanceKm);
 }

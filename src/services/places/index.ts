@@ -1,0 +1,2 @@
+export * from './bundledPlaceSource';
+export type * from './placeSource';
