@@ -6,7 +6,6 @@ export {
   type RetrogradePeriod,
   type SunTimes,
   type VoidPeriod,
-  warmUpVoidPeriods,
 } from '../astronomy';
 export * from './calendarDay';
 export * from './dayAlmanac';

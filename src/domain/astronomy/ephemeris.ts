@@ -2,7 +2,9 @@
 // times.
 import {
   type AstroTime,
+  BaryState,
   Body,
+  C_AUDAY,
   Ecliptic,
   GeoVector,
   MakeTime,
@@ -10,10 +12,12 @@ import {
   Search,
   SearchRiseSet,
   SetDeltaTFunction,
+  Vector,
 } from 'astronomy-engine';
 
 import type { Coordinates } from '../geo';
 import { MS_PER_DAY } from '../time';
+import { PLUTO_ORBIT } from './plutoOrbit';
 import { getDeltaTSeconds, J2000_MS } from './series';
 
 // prettier-ignore
@@ -33,9 +37,30 @@ function convertToTimeMs(time: AstroTime): number {
   return J2000_MS + time.ut * MS_PER_DAY;
 }
 
-/** Apparent geocentric longitude, in [0, 360). */
+/**
+ * From a series fitted to astronomy-engine's orbit. Its own first position of Pluto in every 80 years
+ * integrates the orbit, which blocks Hermes for over 100 ms.
+ */
+function getGeometricPlutoVector(time: AstroTime): Vector {
+  const angle = Math.acos((time.tt - PLUTO_ORBIT.centerDays) / PLUTO_ORBIT.halfSpanDays);
+  const sumSeries = (coefficients: number[]) =>
+    coefficients.reduce((sum, coefficient, degree) => sum + coefficient * Math.cos(degree * angle), 0);
+  const earth = BaryState(Body.Earth, time);
+  const { x, y, z } = PLUTO_ORBIT;
+  return new Vector(sumSeries(x) - earth.x, sumSeries(y) - earth.y, sumSeries(z) - earth.z, time);
+}
+
+/** Backdating both bodies by the light time corrects for light time and for aberration. */
+function getApparentPlutoVector(time: AstroTime): Vector {
+  const lightTimeDays = getGeometricPlutoVector(time).Length() / C_AUDAY;
+  return getGeometricPlutoVector(time.AddDays(-lightTimeDays));
+}
+
+/** Apparent geocentric longitude, in [0, 360), for 1599 to 2201. */
 export function getPlanetLongitudeDeg(planet: Planet, timeMs: number): number {
-  return Ecliptic(GeoVector(Body[planet], convertToAstroTime(timeMs), true)).elon;
+  const time = convertToAstroTime(timeMs);
+  return Ecliptic(planet === 'Pluto' ? getApparentPlutoVector(time) : GeoVector(Body[planet], time, true))
+    .elon;
 }
 
 /**

@@ -75,7 +75,8 @@ const getSignExit = memoizeBounded(CACHE_SIZE, (ingressDeg: number) => {
 
 /**
  * The periods that overlap `date`, unclipped and in order: none, one or two. A sign that the Moon crosses
- * without an aspect extends the period before it. See `warmUpVoidPeriods` for the cost of the first call.
+ * without an aspect extends the period before it. It is the costliest value of a day, so compute it after the
+ * first paint.
  */
 export function getVoidPeriods(date: IsoDate): VoidPeriod[] {
   assertSupportedDate(date);
@@ -94,13 +95,4 @@ export function getVoidPeriods(date: IsoDate): VoidPeriod[] {
     exit = nextExit;
   }
   return periods;
-}
-
-/**
- * Integrates Pluto's orbit for the 80 years around `date`, which takes several times as long as a later
- * `getVoidPeriods`. Call it while idle, after the first paint; without it `getVoidPeriods` pays that cost.
- */
-export function warmUpVoidPeriods(date: IsoDate): void {
-  assertSupportedDate(date);
-  getPlanetLongitudeDeg('Pluto', getJapanInstant(date).getTime());
 }
