@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const fortuneSlice = createSlice({ name: 'fortune', initialState: {}, reducers: {} });
