@@ -2,6 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
+const VIOLET_MESSAGE = 'The fortune colours are never used for factual values.';
 
 /** From the top layer down. A layer may import only the layers after it. */
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'store', 'services', 'domain'].map(
@@ -33,6 +34,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       // `require` defers the evaluation of data, screens and long texts until their first use.
       '@typescript-eslint/no-require-imports': [
         'error',
@@ -58,6 +60,27 @@ module.exports = defineConfig([
               from: ['./src/locales', './src/theme.ts', './src/types', './assets'],
               message: 'The domain holds no locale text, presentation or I/O.',
             },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: [
+      'src/components/fortune/**',
+      'src/screens/Fortune*',
+      'src/hooks/useFortuneColors.ts',
+      'src/navigation/DrawerContent.tsx',
+      ...TEST_FILES,
+    ],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['**/useFortuneColors'], message: VIOLET_MESSAGE },
+            { group: ['**/theme'], importNames: ['FORTUNE_PALETTES'], message: VIOLET_MESSAGE },
           ],
         },
       ],

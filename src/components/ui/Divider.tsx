@@ -1,0 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/context/ThemeContext';
+
+export function Divider() {
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.surfaceRaised }]} />;
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1 },
+});

@@ -1,0 +1,127 @@
+import { memo } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '@/context/ThemeContext';
+import { parseRuby, stripRuby, type RubySegment } from '@/locales/ruby';
+import type { Color, TextVariant } from '@/theme';
+
+import { AppText, useFontStyle } from './AppText';
+import { splitIntoUnbreakableRuns } from './splitIntoUnbreakableRuns';
+
+interface RubyTextProps {
+  /** Ruby markup, such as `{土用|どよう}の{丑|うし}`. Never pass text that the user typed. */
+  children: string;
+  variant?: TextVariant;
+  color?: Color;
+  readingColor?: Color;
+  align?: 'left' | 'center' | 'right';
+  maxScale?: number;
+  role?: 'heading';
+  style?: StyleProp<ViewStyle>;
+}
+
+const JUSTIFY_CONTENT = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+const LATIN_WIDTH_EM = 0.56;
+/** How far the base text's line box reaches above its glyphs, as a fraction of the leading. */
+const LEADING_ABOVE = 0.5;
+
+/**
+ * Text with readings above it. A reading takes no part in the baseline, so `alignItems: 'baseline'`
+ * levels this with neighbouring text.
+ */
+export const RubyText = memo(function RubyText({
+  children: markup,
+  variant = 'body',
+  color,
+  readingColor = 'textMuted',
+  align = 'left',
+  maxScale,
+  role,
+  style,
+}: RubyTextProps) {
+  const { isFuriganaVisible } = useTheme();
+  const baseFont = useFontStyle(variant, maxScale);
+  const readingFont = useFontStyle('furigana', maxScale);
+  const plainText = stripRuby(markup);
+  const textProps = { variant, color, maxScale };
+
+  if (!isFuriganaVisible || plainText === markup) {
+    return (
+      <View style={[styles.shrinkable, style]}>
+        <AppText {...textProps} align={align} role={role}>
+          {plainText}
+        </AppText>
+      </View>
+    );
+  }
+
+  const leadingAbove = (baseFont.lineHeight - baseFont.fontSize) * LEADING_ABOVE;
+  const paddingTop = Math.max(0, readingFont.lineHeight - leadingAbove);
+  const segments = parseRuby(markup);
+  const isSingleSegment = segments.length === 1;
+
+  const renderSegment = ({ text, reading }: RubySegment, key: number) => {
+    // A trailing space is not measured on every platform.
+    const visibleText = text.replace(/ $/, '\u00A0');
+    if (reading === null) {
+      return (
+        <AppText key={key} {...textProps} style={{ paddingTop }}>
+          {visibleText}
+        </AppText>
+      );
+    }
+    const readingWidth = getWidthEm(reading) * readingFont.fontSize;
+    return (
+      <View key={key} style={[styles.segment, { paddingTop, minWidth: readingWidth }]}>
+        <AppText {...textProps} role={isSingleSegment ? role : undefined}>
+          {visibleText}
+        </AppText>
+        <AppText
+          aria-hidden
+          variant="furigana"
+          color={readingColor}
+          maxScale={maxScale}
+          align="center"
+          numberOfLines={1}
+          style={styles.reading}
+        >
+          {reading}
+        </AppText>
+      </View>
+    );
+  };
+
+  return (
+    <View style={[styles.shrinkable, style]}>
+      <View aria-hidden={!isSingleSegment} style={[styles.lines, { justifyContent: JUSTIFY_CONTENT[align] }]}>
+        {splitIntoUnbreakableRuns(segments).map((run, index) =>
+          run.length === 1 ? (
+            run.map((segment) => renderSegment(segment, index))[0]
+          ) : (
+            <View key={index} style={styles.run}>
+              {run.map(renderSegment)}
+            </View>
+          ),
+        )}
+      </View>
+      {!isSingleSegment && (
+        <AppText variant="furigana" role={role} style={styles.screenReaderText}>
+          {plainText}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+function getWidthEm(reading: string): number {
+  return reading.length * (/[ぁ-ヿ]/.test(reading) ? 1 : LATIN_WIDTH_EM);
+}
+
+const styles = StyleSheet.create({
+  shrinkable: { flexShrink: 1 },
+  lines: { flexDirection: 'row', flexWrap: 'wrap' },
+  run: { flexDirection: 'row' },
+  segment: { alignItems: 'center' },
+  reading: { position: 'absolute', top: 0, left: -8, right: -8, maxWidth: 999 },
+  screenReaderText: { position: 'absolute', inset: 0, overflow: 'hidden', color: 'transparent' },
+});

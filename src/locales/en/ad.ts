@@ -1,0 +1,3 @@
+import type { ad as ja } from '../ja/ad';
+
+export const ad: typeof ja = { label: 'Ad' };

@@ -1,0 +1,3 @@
+import type { events as ja } from '../ja/events';
+
+export const events: typeof ja = {};

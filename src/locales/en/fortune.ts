@@ -1,0 +1,3 @@
+import type { fortune as ja } from '../ja/fortune';
+
+export const fortune: typeof ja = {};

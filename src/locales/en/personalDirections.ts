@@ -1,0 +1,3 @@
+import type { personalDirections as ja } from '../ja/personalDirections';
+
+export const personalDirections: typeof ja = {};

@@ -1,0 +1,43 @@
+import type { profile as ja } from '../ja/profile';
+
+export const profile: typeof ja = {
+  title: 'Profile',
+  purpose:
+    'Your postal code sets the weather, sunrise and maps. Your birth date and name are for personal days, directions and fortunes.',
+  postalCode: 'Postal code',
+  birthGroup: 'Birth date and time (optional)',
+  birthDate: 'Birth date',
+  birthTime: 'Birth time',
+  birthEcho: '{{date}} ({{eraYear}}) {{time}}',
+  nameGroup: 'Name in Japanese (optional)',
+  familyName: 'Family name',
+  givenName: 'Given name',
+  familyNameKana: 'Family name in kana',
+  givenNameKana: 'Given name in kana',
+  placeholders: {
+    postalCode: '123-4567',
+    birthDate: 'YYYY/MM/DD',
+    birthTime: '--:--',
+    familyName: 'Family name',
+    givenName: 'Given name',
+    familyNameKana: 'Kana reading',
+    givenNameKana: 'Kana reading',
+  },
+  storedOnDevice: 'Stored only on this phone',
+  errors: {
+    postalCodeNotDigits: 'A postal code has only digits.',
+    postalCodeTooShort: 'Too short: a postal code has 7 digits.',
+    postalCodeTooLong: 'Too long: a postal code has 7 digits.',
+    postalCodeUnknown: 'This postal code was not found.',
+    birthDateUnrecognized: 'Enter the year, month and day, like 1990/5/17.',
+    birthDateImpossible: 'That date does not exist. Check the month and day.',
+    birthDateOutsideEra: 'That date is outside the era that you named.',
+    birthDateInFuture: 'That birth date is in the future.',
+    birthDateTooEarly: 'Enter a birth date from 1900 onwards.',
+    birthTimeInvalid: 'Enter a time like 8:05 or 20:30.',
+    birthTimeWithoutDate: 'A birth time needs a birth date too.',
+    nameTooLong: 'Each name can have up to {{maxLength}} characters.',
+    readingNotKana: 'Enter the reading in hiragana or katakana.',
+    readingTooLong: 'Each reading can have up to {{maxLength}} characters.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { search as ja } from '../ja/search';
+
+export const search: typeof ja = {};

@@ -1,0 +1,3 @@
+import type { today as ja } from '../ja/today';
+
+export const today: typeof ja = {};

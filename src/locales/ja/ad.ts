@@ -1,0 +1,1 @@
+export const ad = { label: '広告' };

@@ -1,0 +1,25 @@
+export const common = {
+  appName: '日和',
+  appNameWithReading: '{日和|ひより}',
+  openMenu: 'メニューを開く',
+  closeMenu: 'メニューを閉じる',
+  back: '戻る',
+  close: '閉じる',
+  dismiss: 'お知らせを閉じる',
+  cancel: 'キャンセル',
+  save: '保存する',
+  delete: '削除する',
+  retry: 'もう一度試す',
+  kilometres: '{{value}} km',
+  year: {
+    label: '年',
+    previous: '前の年',
+    next: '次の年',
+    range: '{{minYear}}年から{{maxYear}}年までの西暦を入力してください。',
+  },
+  discard: {
+    title: '入力した内容を破棄しますか？',
+    message: '入力した内容は、まだ保存されていません。',
+    confirm: '破棄する',
+  },
+};
