@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Section } from '@/components/ui/Section';
+
+import { ClearAllDataSheet } from './ClearAllDataSheet';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <Section title={t('settings.appAndData')}>
+      <ListCard>
+        <LinkRow
+          icon="information-circle-outline"
+          title={t('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+        <LinkRow
+          icon="trash-outline"
+          trailingIcon={null}
+          color="error"
+          title={t('settings.clear.title')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </ListCard>
+      {isConfirming && <ClearAllDataSheet onClose={() => setIsConfirming(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/Screen';
+
+export function LuckyDaySearchScreen() {
+  const { t } = useTranslation();
+  return <Screen header={{ title: t('common.appName'), leading: 'back' }}>{null}</Screen>;
+}

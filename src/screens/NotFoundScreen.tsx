@@ -1,0 +1,5 @@
+import { BadLinkScreen } from '@/components/faults/BadLinkScreen';
+
+export function NotFoundScreen() {
+  return <BadLinkScreen />;
+}
