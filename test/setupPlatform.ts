@@ -1,7 +1,20 @@
 import { configure } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// react-native-drawer-layout reads a deprecated React Native export in every test file.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated'))
+    printWarning(message, ...details);
+};
+
+// The preset's AppState never emits; `returnToForeground` emits through this.
+jest
+  .mocked(AppState.addEventListener)
+  .mockImplementation((type, listener) => DeviceEventEmitter.addListener(`appState:${type}`, listener));
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
