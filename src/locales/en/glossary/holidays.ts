@@ -1,0 +1,28 @@
+import type { Holiday } from '@/domain/almanac';
+
+export const holidays: Record<Holiday, string> = {
+  newYearsDay: 'A day to celebrate the start of the year.',
+  comingOfAgeDay: 'A day to congratulate and encourage new adults.',
+  foundationDay: 'A day to reflect on the founding of the nation.',
+  emperorsBirthday: 'A day to celebrate the birthday of the reigning emperor.',
+  vernalEquinoxDay: 'A day to appreciate nature and care for living things.',
+  showaDay: 'A day to look back on the Shōwa era and think of the future.',
+  constitutionDay: 'It marks the day in 1947 when the Constitution came into force.',
+  greeneryDay: 'A day to enjoy nature and be thankful for it.',
+  childrensDay: 'A day to wish children happiness and to thank their mothers.',
+  marineDay: 'A day to give thanks for the sea.',
+  mountainDay: 'A day to enjoy the mountains and be thankful for them.',
+  respectForTheAgedDay: 'A day to honour older people and celebrate long life.',
+  autumnalEquinoxDay: 'A day to honour ancestors and remember the dead.',
+  healthAndSportsDay: 'A day for sport, in memory of the 1964 Tokyo Olympics.',
+  sportsDay: 'A day to enjoy sport. Until 2019 it was called Health and Sports Day.',
+  cultureDay: 'A day to value freedom and peace and to enjoy culture.',
+  labourThanksgivingDay: 'A day to honour work and to thank one another for it.',
+  substituteHoliday: 'A day off in place of a public holiday that fell on a Sunday.',
+  citizensHoliday: 'A day off because it lies between two public holidays.',
+  akihitoWedding: 'A holiday in 1959 only, for the wedding of Crown Prince Akihito.',
+  showaFuneral: 'A holiday in 1989 only, for the state funeral of Emperor Shōwa.',
+  enthronementCeremony: 'A holiday in 1990 and 2019, for the ceremony that proclaimed a new emperor.',
+  naruhitoWedding: 'A holiday in 1993 only, for the wedding of Crown Prince Naruhito.',
+  accessionDay: 'A holiday in 2019 only, for the accession that began the Reiwa era.',
+};

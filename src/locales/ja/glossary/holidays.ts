@@ -1,0 +1,28 @@
+import type { Holiday } from '@/domain/almanac';
+
+export const holidays: Record<Holiday, string> = {
+  newYearsDay: '新しい年の始まりを祝う日です。',
+  comingOfAgeDay: '大人の仲間入りをした若者を祝い、励ます日です。',
+  foundationDay: '国の成り立ちに思いを寄せる日です。',
+  emperorsBirthday: '天皇の誕生日を祝う日です。',
+  vernalEquinoxDay: '自然と生きものを大切に思う日です。',
+  showaDay: '昭和の時代を振り返り、これからを考える日です。',
+  constitutionDay: '1947年に日本国憲法が施行されたことを記念する日です。',
+  greeneryDay: '自然に親しみ、その恵みに感謝する日です。',
+  childrensDay: 'こどもの幸せを願い、母に感謝する日です。',
+  marineDay: '海の恵みに感謝する日です。',
+  mountainDay: '山に親しみ、その恵みに感謝する日です。',
+  respectForTheAgedDay: 'お年寄りを敬い、長寿を祝う日です。',
+  autumnalEquinoxDay: '先祖を敬い、亡くなった人をしのぶ日です。',
+  healthAndSportsDay: '1964年の東京オリンピックにちなむ、スポーツに親しむ日です。',
+  sportsDay: 'スポーツを楽しむ日です。2020年に体育の日から名前が変わりました。',
+  cultureDay: '自由と平和を大切にし、文化に親しむ日です。',
+  labourThanksgivingDay: '働くことを尊び、互いに感謝し合う日です。',
+  substituteHoliday: '日曜日と重なった祝日の代わりに設けられる休日です。',
+  citizensHoliday: '二つの祝日にはさまれて休みになる日です。',
+  akihitoWedding: '皇太子{明仁|あきひと}{親王|しんのう}のご結婚にあたり、1959年に限って設けられた休日です。',
+  showaFuneral: '昭和天皇の葬儀にあたり、1989年に限って設けられた休日です。',
+  enthronementCeremony: '天皇が即位を内外に宣言する儀式のため、1990年と2019年に設けられた休日です。',
+  naruhitoWedding: '皇太子{徳仁|なるひと}{親王|しんのう}のご結婚にあたり、1993年に限って設けられた休日です。',
+  accessionDay: '天皇の即位にあたり、2019年に限って設けられた休日です。この日から令和が始まりました。',
+};
