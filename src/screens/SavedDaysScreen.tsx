@@ -1,8 +1,48 @@
 import { useTranslation } from 'react-i18next';
 
+import { SavedDayList } from '@/components/savedDays/SavedDayList';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { partitionSavedDays } from '@/domain/savedDays';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { useToday } from '@/hooks/useToday';
+import { selectSavedDays } from '@/store/savedDaysSlice';
+import type { StackRouteProps } from '@/types/routes';
 
-export function SavedDaysScreen() {
+export function SavedDaysScreen({ navigation }: StackRouteProps<'SavedDays'>) {
   const { t } = useTranslation();
-  return <Screen header={{ title: t('common.appName'), leading: 'back' }}>{null}</Screen>;
+  const savedDays = useAppSelector(selectSavedDays);
+  const { upcomingDays, pastDays } = partitionSavedDays(savedDays, useToday());
+  const isEmpty = savedDays.length === 0;
+  const searchAction = {
+    label: t('savedDays.findDay'),
+    onPress: () => navigation.navigate('LuckyDaySearch'),
+  };
+
+  return (
+    <Screen
+      header={{
+        title: t('savedDays.title'),
+        leading: 'back',
+        actions: !isEmpty && <IconButton icon="search" color="accent" {...searchAction} />,
+      }}
+    >
+      <ScrollContent>
+        {isEmpty && (
+          <StatusMessage
+            icon="bookmark-outline"
+            title={t('savedDays.empty.title')}
+            message={t('savedDays.empty.message')}
+          >
+            <Button icon="search" {...searchAction} />
+          </StatusMessage>
+        )}
+        <SavedDayList title={t('savedDays.upcoming')} days={upcomingDays} countdownColor="accent" />
+        <SavedDayList title={t('savedDays.past')} days={pastDays} countdownColor="textMuted" />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,1 +1,3 @@
+export * from './note';
+export * from './partitionSavedDays';
 export * from './savedDay';

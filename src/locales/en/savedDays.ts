@@ -1,3 +1,48 @@
 import type { savedDays as ja } from '../ja/savedDays';
 
-export const savedDays: typeof ja = {};
+export const savedDays: typeof ja = {
+  title: 'Saved days',
+  upcoming: 'Upcoming',
+  past: 'Past',
+  showAll: 'All saved days',
+  empty: {
+    title: 'No saved days yet',
+    message: 'Choose “Save this day” on any day’s page. Hiyori lists it here and counts down to it.',
+  },
+  findDay: 'Find a lucky day',
+  countdown: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    yesterday: 'Yesterday',
+    future: 'In {{dayCount}} days',
+    past: '{{dayCount}} days ago',
+  },
+  save: 'Save this day',
+  saved: 'Saved day',
+  editNote: 'Edit note',
+  note: {
+    label: 'Note (optional, up to {{maxLength}} characters)',
+    name: 'Note',
+    placeholder: 'e.g. Register our marriage',
+    tooLong: 'A note can have up to {{maxLength}} characters.',
+    keepEditing: 'Keep editing',
+  },
+  remove: {
+    label: 'Remove saved day',
+    title: 'Remove this saved day?',
+    message: 'Its note will be deleted too.',
+  },
+  share: 'Share',
+  addToCalendar: 'Add to your phone’s calendar',
+  calendarDenied: {
+    title: 'Calendar access is off',
+    message: 'To add this day, allow Hiyori to use your calendar in your phone’s settings.',
+    action: 'Open phone settings',
+  },
+  almanacText: {
+    line: '{{label}}: {{value}}',
+    lunarDate: 'Month {{month}}, day {{day}}',
+    leapLunarDate: 'Leap month {{month}}, day {{day}}',
+    signature: '— Hiyori',
+  },
+};

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { DateCard } from '@/components/almanac/DateCard';
+import { AppText } from '@/components/ui/AppText';
+import { Section } from '@/components/ui/Section';
+import type { SavedDay } from '@/domain/savedDays';
+import { getDateParts } from '@/domain/time';
+import { useCountdownLabel } from '@/hooks/useCountdownLabel';
+import { useDayFormats } from '@/hooks/useDayFormats';
+import { useFormats } from '@/hooks/useFormats';
+import type { ColorToken } from '@/theme';
+
+interface SavedDayListProps {
+  title: string;
+  days: readonly SavedDay[];
+  countdownColor: ColorToken;
+}
+
+/** A titled list of saved days; nothing when `days` is empty. */
+export function SavedDayList({ title, days, countdownColor }: SavedDayListProps) {
+  const navigation = useNavigation();
+  const { formatYear } = useFormats();
+  const { formatDayMarks } = useDayFormats();
+  const getCountdownLabel = useCountdownLabel();
+  if (days.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      {days.map(({ date, note }) => (
+        <DateCard
+          key={date}
+          date={date}
+          description={[note, getCountdownLabel(date), formatDayMarks(date)].filter(Boolean).join(', ')}
+          isMonthVisible
+          onPress={() => navigation.navigate('DayDetail', { date })}
+        >
+          <AppText variant="captionBold" color={countdownColor}>
+            {getCountdownLabel(date)}
+          </AppText>
+          {note !== '' && <AppText variant="bodyBold">{note}</AppText>}
+          <AppText variant="caption" color="textMuted">
+            {`${formatYear(getDateParts(date).year)} · ${formatDayMarks(date)}`}
+          </AppText>
+        </DateCard>
+      ))}
+    </Section>
+  );
+}

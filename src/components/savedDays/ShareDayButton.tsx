@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import type { IsoDate } from '@/domain/time';
+import { useDayFormats } from '@/hooks/useDayFormats';
+import { useSystemActions } from '@/hooks/useSystemActions';
+
+/** A header action that hands the day's almanac to the system's share sheet. */
+export function ShareDayButton({ date }: { date: IsoDate }) {
+  const { t } = useTranslation();
+  const { formatDayAlmanac } = useDayFormats();
+  const { shareText } = useSystemActions();
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t('savedDays.share')}
+      onPress={() => shareText(formatDayAlmanac(date))}
+    />
+  );
+}
