@@ -8,6 +8,7 @@ import { FakeAdSlot, FakeFailingAdSlot } from './fakes/FakeAdSlot';
 import { FakeCalendarAccess } from './fakes/FakeCalendarAccess';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeDatabaseFile } from './fakes/FakeDatabaseFile';
+import { FakeFortuneWriter } from './fakes/FakeFortuneWriter';
 import { FakeMapView } from './fakes/FakeMapView';
 import { FakeNetworkStatus } from './fakes/FakeNetworkStatus';
 import { FakeSecureStorage, type TextStorage } from './fakes/FakeSecureStorage';
@@ -44,6 +45,7 @@ export function createFakeServices(
     weatherClient: new FakeWeatherClient(clock, scenario.weather ?? (isOffline ? 'timeout' : 'success')),
     calendarAccess: new FakeCalendarAccess(clock, scenario.calendar),
     placeSource: scenario.places ? FAULTY_PLACE_SOURCES[scenario.places] : createBundledPlaceSource(),
+    fortuneWriter: new FakeFortuneWriter(scenario.writer),
     MapView: scenario.map === 'unavailable' ? null : FakeMapView,
     AdSlot: AD_SLOTS[scenario.ad ?? 'placeholder'],
   } satisfies Services;

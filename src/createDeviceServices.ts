@@ -5,6 +5,7 @@ import { NativeMapView } from '@/components/map/NativeMapView';
 import { HouseAdSlot } from '@/components/today/HouseAdSlot';
 import { DeviceCalendarAccess } from '@/services/calendar/DeviceCalendarAccess';
 import { deviceClock } from '@/services/clock';
+import { createAppleFortuneWriter } from '@/services/fortune/appleFortuneWriter';
 import { deviceNetworkStatus } from '@/services/network/deviceNetworkStatus';
 import { createBundledPlaceSource } from '@/services/places';
 import type { Services } from '@/services/Services';
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     weatherClient: new JmaWeatherClient(),
     calendarAccess: new DeviceCalendarAccess(),
     placeSource: createBundledPlaceSource(),
+    fortuneWriter: createAppleFortuneWriter(),
     MapView: isMapAvailable ? NativeMapView : null,
     AdSlot: HouseAdSlot,
   };

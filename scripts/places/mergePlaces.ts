@@ -17,10 +17,12 @@ const CELL_OFFSETS = [-1, 0, 1];
 const STANDARD_CHARACTERS: Record<string, string> = {
   龍: '竜', 國: '国', 藏: '蔵', 澤: '沢', 嶋: '島', 嶽: '岳', 瀧: '滝', 寶: '宝', 廣: '広', 圓: '円',
   淺: '浅', 榮: '栄', 嚴: '厳', 彌: '弥', 萬: '万', 舘: '館', 髙: '高', 﨑: '崎', ヶ: 'ケ', ノ: 'の',
+  櫻: '桜', 淨: '浄', 眞: '真', 總: '総', 靈: '霊', 觀: '観', 壽: '寿', 禪: '禅', 佛: '仏', 會: '会',
+  縣: '県', 氣: '気', 體: '体', 賣: '売', 峯: '峰', 來: '来', 之: 'の', 乃: 'の',
 };
 
 /** Ignores width, case, spaces, parenthesised notes, old character forms and a leading `草津温泉 `. */
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   const compactName = name
     .normalize('NFKC')
     .toLowerCase()

@@ -1,6 +1,7 @@
 import type { AdSlot } from './ad/AdSlot';
 import type { CalendarAccess } from './calendar/CalendarAccess';
 import type { Clock } from './clock';
+import type { FortuneWriter } from './fortune/FortuneWriter';
 import type { MapView } from './map/MapView';
 import type { NetworkStatus } from './network/NetworkStatus';
 import type { PlaceSource } from './places';
@@ -16,6 +17,7 @@ export interface Services extends StorageServices {
   weatherClient: WeatherClient;
   calendarAccess: CalendarAccess;
   placeSource: PlaceSource;
+  fortuneWriter: FortuneWriter;
   /** `null` in an Android build without a Google Maps key, where the native map would crash. */
   MapView: MapView | null;
   AdSlot: AdSlot;

@@ -44,7 +44,7 @@ export const about: typeof ja = {
     },
     strokes: {
       title: 'Stroke counts',
-      text: 'KANJIDIC © EDRDG (CC BY-SA 4.0)',
+      text: 'KANJIDIC © EDRDG (CC BY-SA 3.0)',
     },
     sunAndMoon: {
       title: 'Sun and Moon',

@@ -42,7 +42,7 @@ export const about = {
     },
     strokes: {
       title: '漢字の画数',
-      text: 'KANJIDIC © EDRDG（CC BY-SA 4.0）',
+      text: 'KANJIDIC © EDRDG（CC BY-SA 3.0）',
     },
     sunAndMoon: {
       title: '太陽と月の計算',
