@@ -38,7 +38,7 @@ module.exports = defineConfig([
       // `require` defers the evaluation of data, screens and long texts until their first use.
       '@typescript-eslint/no-require-imports': [
         'error',
-        { allow: ['^@assets/', '^@/screens/', '^@/locales/', '^@react-native-ai/apple$'] },
+        { allow: ['^@assets/', '^@/', '^@react-native-ai/apple$'] },
       ],
     },
   },

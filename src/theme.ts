@@ -65,10 +65,19 @@ export const FORTUNE_PALETTES = {
   light: { fortune: '#5F3DC4', fortuneSurface: '#ECE5FB', fortuneRaised: '#DCD0F7' },
 } satisfies Record<ColorScheme, Record<string, HexColor>>;
 
-/** For sectors that are drawn together, the first for a single one. None is violet. */
+/** One for each of 24 sectors that are drawn together, the first for a single one. None is violet. */
+// prettier-ignore
 export const SECTOR_COLORS: Record<ColorScheme, readonly HexColor[]> = {
-  dark: ['#FF6238', '#6FCAD6', '#E6BC62', '#86CB92', '#7FB2F0', '#F59AB0', '#C5D45F', '#D2A985'],
-  light: ['#BF3410', '#126C78', '#7C5B08', '#2A7038', '#235FA8', '#B02A55', '#5C6B0A', '#7A4E2A'],
+  dark: [
+    '#FF6238', '#6FCAD6', '#E6BC62', '#86CB92', '#7FB2F0', '#F59AB0', '#C5D45F', '#D2A985',
+    '#4E9B3B', '#32D926', '#60979F', '#B1F1D8', '#B68E20', '#E56C94', '#498FDF', '#DDC6CD',
+    '#8EB620', '#AF8479', '#20B68E', '#EBEB8E', '#2AB620', '#8EEBA1', '#869F60', '#E5846C',
+  ],
+  light: [
+    '#BF3410', '#126C78', '#7C5B08', '#2A7038', '#235FA8', '#B02A55', '#5C6B0A', '#7A4E2A',
+    '#0E2C4E', '#5F1121', '#2D4319', '#8B1820', '#264B64', '#8C5467', '#5F3511', '#392A22',
+    '#485634', '#663D4B', '#8D3552', '#A3523E', '#193D43', '#184E8B', '#165F11', '#A5261D',
+  ],
 };
 
 /** Seasonal artwork is dark in both schemes, so it always carries `text`. */

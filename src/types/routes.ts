@@ -23,7 +23,8 @@ export type StackRoutes = {
   Forecast: undefined;
   LuckyDaySearch: { purpose?: string; startDate?: string; endDate?: string } | undefined;
   SavedDays: undefined;
-  Destination: undefined;
+  /** `origin` is a municipality code or `lat,lon`; by default it is the home. */
+  Destination: { origin?: string } | undefined;
   /** `year` selects the occurrence; by default it is the next one. */
   Article: { articleId: string; year?: string };
   FortuneReading: { method: string };

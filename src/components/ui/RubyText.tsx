@@ -17,6 +17,8 @@ interface RubyTextProps {
   align?: 'left' | 'center' | 'right';
   maxScale?: number;
   role?: 'heading';
+  /** Gives text without readings the same line pitch, for consecutive paragraphs. */
+  hasUniformLinePitch?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +39,7 @@ export const RubyText = memo(function RubyText({
   align = 'left',
   maxScale,
   role,
+  hasUniformLinePitch,
   style,
 }: RubyTextProps) {
   const { isFuriganaVisible } = useTheme();
@@ -44,19 +47,20 @@ export const RubyText = memo(function RubyText({
   const readingFont = useFontStyle('furigana', maxScale);
   const plainText = stripRuby(markup);
   const textProps = { variant, color, maxScale };
+  const leadingAbove = (baseFont.lineHeight - baseFont.fontSize) * LEADING_ABOVE;
+  const paddingTop = Math.max(0, readingFont.lineHeight - leadingAbove);
 
   if (!isFuriganaVisible || plainText === markup) {
+    const lineHeight = baseFont.lineHeight + (hasUniformLinePitch && isFuriganaVisible ? paddingTop : 0);
     return (
       <View style={[styles.shrinkable, style]}>
-        <AppText {...textProps} align={align} role={role}>
+        <AppText {...textProps} align={align} role={role} style={{ lineHeight }}>
           {plainText}
         </AppText>
       </View>
     );
   }
 
-  const leadingAbove = (baseFont.lineHeight - baseFont.fontSize) * LEADING_ABOVE;
-  const paddingTop = Math.max(0, readingFont.lineHeight - leadingAbove);
   const segments = parseRuby(markup);
   const isSingleSegment = segments.length === 1;
 
