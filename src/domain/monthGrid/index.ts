@@ -1,0 +1,3 @@
+export * from './dayFilter';
+export * from './monthGrid';
+export * from './monthIndex';
