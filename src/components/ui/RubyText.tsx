@@ -64,7 +64,8 @@ export const RubyText = memo(function RubyText({
   const segments = parseRuby(markup);
   const isSingleSegment = segments.length === 1;
 
-  const renderSegment = ({ text, reading }: RubySegment, key: number) => {
+  const renderSegment = (segment: RubySegment, key: number) => {
+    const { text, reading } = segment;
     // A trailing space is not measured on every platform.
     const visibleText = text.replace(/ $/, '\u00A0');
     if (reading === null) {
@@ -75,8 +76,19 @@ export const RubyText = memo(function RubyText({
       );
     }
     const readingWidth = getWidthEm(reading) * readingFont.fontSize;
+    // As in print, a long reading overhangs a neighbour that has none, by up to half a kana.
+    const excessWidth = Math.max(0, readingWidth - text.length * baseFont.fontSize);
+    const overhang = Math.min(excessWidth, readingFont.fontSize) / 2;
+    const getMargin = (offset: number) =>
+      segments[segments.indexOf(segment) + offset]?.reading === null ? -overhang : 0;
+    const layout = {
+      paddingTop,
+      minWidth: readingWidth,
+      marginLeft: getMargin(-1),
+      marginRight: getMargin(1),
+    };
     return (
-      <View key={key} style={[styles.segment, { paddingTop, minWidth: readingWidth }]}>
+      <View key={key} style={[styles.segment, layout]}>
         <AppText {...textProps} role={isSingleSegment ? role : undefined}>
           {visibleText}
         </AppText>
