@@ -24,8 +24,6 @@ const TOWN_RADIUS_KM = 2;
 const MIN_PARTIAL_NAME_LENGTH = 3;
 const SECTOR_WIDTH_DEG = 30;
 const SECTOR_RADIUS_KM = 100;
-/** From Akita, 255° reaches the sea within 5 km, and the list has no confirmed place before the coast. */
-const MAX_EMPTY_SECTOR_COUNT = 1;
 
 /** The municipality of each prefectural office. */
 // prettier-ignore
@@ -128,11 +126,7 @@ function checkEhoCoverage(records: PlaceRecord[], settlements: Coordinates[]): M
         expected: 'covered',
       }));
   });
-  return countMismatches(
-    'Results in each inhabited ehō of a prefectural capital',
-    samples,
-    MAX_EMPTY_SECTOR_COUNT,
-  );
+  return countMismatches('Results in each inhabited ehō of a prefectural capital', samples);
 }
 
 export function runCheck(reference: ReferenceData): Measurement[] {
