@@ -8,9 +8,8 @@ export function useSystemActions() {
   const { system } = useServices();
   const dispatch = useAppDispatch();
 
-  const reportFailure = (action: Promise<void>, noticeId: NoticeId) => {
-    action.catch(() => dispatch(showNotice(noticeId)));
-  };
+  const reportFailure = (action: Promise<void>, noticeId: NoticeId) =>
+    action.catch(() => void dispatch(showNotice(noticeId)));
 
   return {
     openWebPage: (url: string) => reportFailure(system.openWebPage(url), 'openFailed'),

@@ -11,6 +11,7 @@ export type NoticeId =
   | 'presetSaved'
   | 'daySaved'
   | 'shareFailed'
+  | 'calendarEventSaved'
   | 'calendarEditorFailed';
 
 interface NoticeState {

@@ -10,5 +10,6 @@ export const notice: typeof ja = {
   presetSaved: 'Preset saved.',
   daySaved: 'Day saved.',
   shareFailed: 'Could not share. Please try again.',
+  calendarEventSaved: 'Added to your phone’s calendar.',
   calendarEditorFailed: 'Your phone’s calendar could not be opened.',
 };

@@ -9,5 +9,6 @@ export const notice = {
   presetSaved: 'プリセットを保存しました。',
   daySaved: 'この日を保存しました。',
   shareFailed: '共有できませんでした。もう一度お試しください。',
+  calendarEventSaved: '端末のカレンダーに追加しました。',
   calendarEditorFailed: '端末のカレンダーを開けませんでした。',
 };
