@@ -1,3 +1,4 @@
 export * from './dayFilter';
+export * from './findDateError';
 export * from './monthGrid';
 export * from './monthIndex';
