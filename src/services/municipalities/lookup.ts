@@ -1,6 +1,4 @@
-import { distance } from '@turf/distance';
-
-import type { Coordinates } from '@/domain/geo';
+import { getDisplacement, type Coordinates } from '@/domain/geo';
 import { parsePostalCode, type Municipality } from '@/domain/profile';
 
 import {
@@ -62,13 +60,13 @@ export function findMunicipalityByPostalCode(postalCode: string): Municipality |
  * The municipality with the nearest centre, which need not contain the point. Municipalities whose office lies
  * outside them are left out, or a point in Kagoshima would be named after an island village.
  */
-export function findNearestMunicipality({ lat, lon }: Coordinates): Municipality {
+export function findNearestMunicipality(point: Coordinates): Municipality {
   const { externalOfficeCodes } = loadMunicipalityFile();
   return listMunicipalities()
     .filter(({ code }) => !externalOfficeCodes.includes(code))
     .map((municipality) => ({
       municipality,
-      distanceKm: distance([lon, lat], [municipality.lon, municipality.lat]),
+      distanceKm: getDisplacement(point, municipality).distanceKm,
     }))
     .reduce((nearest, candidate) => (candidate.distanceKm < nearest.distanceKm ? candidate : nearest))
     .municipality;
