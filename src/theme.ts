@@ -101,6 +101,7 @@ export const TEXT_VARIANTS = {
   headline: { fontFamily: FONTS.serif, fontSize: 34, lineHeight: 44, maxScale: 1.2 },
   title: { fontFamily: FONTS.serif, fontSize: 24, lineHeight: 32, maxScale: 1.5 },
   term: { fontFamily: FONTS.serif, fontSize: 18, lineHeight: 25, maxScale: 1.8 },
+  smallTerm: { fontFamily: FONTS.serif, fontSize: 14, lineHeight: 20, maxScale: 1.8 },
   header: { fontFamily: FONTS.sansBold, fontSize: 22, lineHeight: 30, maxScale: 1.2 },
   body: { fontFamily: FONTS.sans, fontSize: 15, lineHeight: 23, maxScale: 2 },
   bodyBold: { fontFamily: FONTS.sansBold, fontSize: 15, lineHeight: 23, maxScale: 2 },
