@@ -103,6 +103,10 @@ describe('English article texts', () => {
     expect(findInvalidTabs('en', (markdown) => getPlainText(markdown).split(/\s+/).length >= 50)).toEqual([]);
   });
 
+  it('never calls the event’s date today or tonight, since an article is read on any date', () => {
+    expect(findInvalidTabs('en', (markdown) => !/\b(today|tonight)\b(?!’s)/i.test(markdown))).toEqual([]);
+  });
+
   it('glosses each title', () => {
     expect(ARTICLE_IDS.filter((articleId) => !getArticleHeading(articleId, 'en').title.gloss)).toEqual([]);
   });

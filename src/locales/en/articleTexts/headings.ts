@@ -14,7 +14,7 @@ export const headings: ArticleHeadings = {
   },
   kanNoIri: {
     title: createTerm('寒の入り', 'kan no iri', 'Start of the cold'),
-    summary: 'The coldest month of the year begins',
+    summary: 'The coldest weeks of the year begin',
   },
   nanakusa: {
     title: createTerm('七草', 'nanakusa', 'Seven herbs'),

@@ -26,7 +26,7 @@ Legend says that he was born in a garden at Lumbini, took seven steps and pointe
 The tea, {甘茶|amacha}, comes from a kind of hydrangea and is sweet without sugar. A strong brew can cause nausea, so at home use only two or three grams to a litre of water.`,
   },
   jusanMairi: {
-    origin: `At thirteen by the old count, a child has been once round the twelve animals of the zodiac. It was seen as the threshold of adulthood, and as a year that called for some protection. So children are taken to ask a blessing of {虚空蔵|Kokūzō}, the bodhisattva of wisdom and good fortune.
+    origin: `At thirteen by the old count, a child has been once round the twelve animals of the zodiac. It was seen as the threshold of adulthood, and as a year that called for some protection. So children are taken to ask a blessing of Kokūzō, the bodhisattva of wisdom and good fortune.
 
 The day was once the thirteenth of the third lunar month and is now kept around 13 April. The custom is strongest in Kansai, above all at Hōrin-ji in Kyoto, but Ibaraki and Fukushima have it too.`,
     customs: `Go between March and May of the year in which the child turns twelve. Ask the temple how to book a blessing.

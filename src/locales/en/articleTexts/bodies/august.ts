@@ -2,10 +2,10 @@ import type { ArticleBodies } from '@/types/articleTexts';
 
 export const august = {
   risshu: {
-    origin: `Midway between the solstice and the equinox, in the fiercest heat, the almanac declares autumn. Whatever has reached its height has begun to decline, and from today the weather is called “lingering heat”, {残暑|zansho}, however hot it gets.
+    origin: `Midway between the solstice and the equinox, in the fiercest heat, the almanac declares autumn. Whatever has reached its height has begun to decline, and from then on the weather is called “lingering heat”, {残暑|zansho}, however hot it gets.
 
 The autumn poems of the Kokinshū, an anthology of the tenth century, open with one written on this day. Nothing that he can see tells him that autumn has come, says Fujiwara no Toshiyuki, and then he is startled by the sound of the wind.`,
-    customs: `From today, a summer postcard becomes a late-summer greeting, {残暑見舞い|zansho mimai}. Send it to arrive by the end of August.
+    customs: `From this day, a summer postcard becomes a late-summer greeting, {残暑見舞い|zansho mimai}. Send it to arrive by the end of August.
 
 1. Open, in larger writing, with your sympathy for the lingering heat.
 2. Ask after the reader and add a line of your own news.
@@ -14,7 +14,7 @@ The autumn poems of the Kokinshū, an anthology of the tenth century, open with 
 Walk to the postbox when the Sun is low, and look for one sign of autumn on the way: an evening cicada, perhaps, or a thin, high cloud.`,
   },
   obon: {
-    origin: `For a few days each summer, the dead come home. The festival’s Buddhist story tells of a disciple, {目連|Mokuren}, who saw his late mother suffering among the hungry ghosts and freed her by feeding the monks on the fifteenth of the seventh month. In Japan it is thought to have blended with older ways of honouring ancestors.
+    origin: `For a few days each summer, the dead come home. The festival’s Buddhist story tells of a disciple, Mokuren, who saw his late mother suffering among the hungry ghosts and freed her by feeding the monks on the fifteenth of the seventh month. In Japan it is thought to have blended with older ways of honouring ancestors.
 
 Since the calendar changed in the Meiji era, most regions have kept Obon in August. Parts of Tokyo and Yokohama hold it in July, and Okinawa and Amami follow the lunar date.`,
     customs: `Clean the altar and the grave, and get out the lanterns, by the 12th.
@@ -35,7 +35,7 @@ The most famous fires burn above Kyoto on the night of 16 August. First comes th
 2. With a bucket of water at hand, burn a few hemp stalks in an earthenware dish, {焙烙|hōroku}.
 3. Stay until they have burnt out, then douse the ash.
 
-In a flat or on a windy day, put out a lantern instead. Clear the altar by the next day. Share the offerings that are still fresh, and float nothing down the river.`,
+In a flat or on a windy day, say goodbye by switching off a lantern instead. Clear the altar by the next day. Share the offerings that are still fresh, and float nothing down the river.`,
   },
   shosho: {
     origin: `The name of this solar term means that the heat comes to a stop. Midday may not feel like it, but dusk falls earlier, crickets start up in the grass, and the ears of rice are growing heavy.

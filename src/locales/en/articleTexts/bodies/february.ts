@@ -34,10 +34,10 @@ Outside it is as cold as it gets, and that is the point: spring is dated from th
 - Take a walk and see how far the plum buds have come.`,
   },
   hatsuuma: {
-    origin: `February’s first Day of the Horse belongs to the rice deity {稲荷|Inari}, who is said to have settled on a hill at Fushimi, in Kyoto, on that day of the second month in 711. The pilgrimage was already popular a thousand years ago: in The Pillow Book, Sei Shōnagon complains about the climb.
+    origin: `February’s first Day of the Horse belongs to the rice deity Inari, who is said to have settled on a hill at Fushimi, in Kyoto, on that day of the second month in 711. The pilgrimage was already popular a thousand years ago: in The Pillow Book, Sei Shōnagon complains about the climb.
 
 On the old calendar the day came just as work in the fields began. Inari later became a guardian of shops and homes too. Some regions still hold the festival by the lunar date, or in March.`,
-    customs: `Visit an Inari shrine, known by its red gates and stone foxes, and pray for your work to prosper. Check its festival date first. The foxes are said to love fried tofu, so the dish of the day is {稲荷寿司|inari-zushi}.
+    customs: `Visit an Inari shrine, known by its red gates and stone foxes, and pray for your work to prosper. Check its festival date first. The foxes are said to love fried tofu, so the dish of the day is sushi in tofu pouches, {稲荷寿司|inari-zushi}.
 
 1. The day before, halve sheets of fried tofu, open them into pouches and scald them.
 2. Simmer them in stock, sugar and soy sauce, and chill overnight.
@@ -47,12 +47,12 @@ On the old calendar the day came just as work in the fields began. Inari later b
     origin: `When a family’s clothes were all sewn at home, no tool worked harder than the needle. On this day bent and broken ones are thanked and stood in a block of tofu, something soft at last after a life of tough cloth.
 
 The eighth of February and of December, {事八日|koto-yōka}, were days for putting work aside. The needle service is said to have spread in the Edo period with the worship of Awashima, a guardian of women. Broadly, eastern Japan holds it in February, and Kansai and Hokuriku in December.`,
-    customs: `Do no sewing today. Look after the sewing box instead.
+    customs: `Do no sewing on this day. Look after the sewing box instead.
 
 1. Empty it and pick out every broken, rusty or bent needle and pin.
 2. Carry them in a lidded tin to a temple or shrine that holds the service. Ask first whether it does so in February or December.
 3. Stand them in the tofu and pray for skill.
 
-The Awashima hall of {浅草寺|Sensō-ji} in Tokyo and Hōrin-ji in Kyoto are well known. If you do this at home, take the needles out afterwards and dispose of them as sharp waste.`,
+The Awashima hall of Sensō-ji in Tokyo and Hōrin-ji in Kyoto are well known. If you do this at home, take the needles out afterwards and dispose of them as sharp waste.`,
   },
 } satisfies Partial<ArticleBodies>;

@@ -19,7 +19,7 @@ The east favours square cakes in clear broth, Kyoto and Osaka round ones in whit
     origin: `The first visit of the year to a shrine or temple is said to descend from a vigil: the head of a household would spend New Year’s Eve at the local shrine and come home at dawn. In the Edo period, townspeople liked to choose a shrine that lay in the year’s lucky direction, the {恵方|ehō}.
 
 Travelling to a famous shrine, wherever it lies, is surprisingly modern. The habit is thought to have taken hold in the Meiji era, when new railways turned a prayer into a day out.`,
-    customs: `Go in the first three days, or at least while the pine decorations are up. Start with the shrine nearest home, and bring coins and last year’s charms to hand back.
+    customs: `Go in the first three days, or at least while the pine decorations are up: until the 7th in Kantō and about the 15th in Kansai. Start with the shrine nearest home, and bring coins and last year’s charms to hand back.
 
 ## At a shrine
 
@@ -39,7 +39,7 @@ People put these weeks to work. Water drawn now was believed to keep, so this be
 2. Open by asking how they are bearing the cold.
 3. Add a little news and a wish for their health.
 
-This is also the time to make miso. Soya beans, rice malt and salt packed into a crock now will be ready around autumn.`,
+This is also the time to make miso. Soya beans, kōji rice and salt packed into a crock now will be ready around autumn.`,
   },
   nanakusa: {
     origin: `The seventh of January is the first of the five seasonal festivals, {人日|jinjitsu}. In ancient China it was marked with a soup of seven greens to keep illness away. In Japan the idea is said to have merged with the custom of gathering the year’s first shoots, and the soup became rice porridge.
@@ -54,7 +54,7 @@ The seven are water dropwort, shepherd’s purse, cudweed, chickweed, nipplewort
 In some regions the herbs are chopped the night before, in time to a rhyme.`,
   },
   kagamibiraki: {
-    origin: `The round rice cakes offered at New Year, {鏡餅|kagami-mochi}, are said to be named after the bronze mirrors of ancient ritual. Today they are taken down and eaten, so that the household shares in the deity’s strength.
+    origin: `The round rice cakes offered at New Year, {鏡餅|kagami-mochi}, are said to be named after the bronze mirrors of ancient ritual. On this day they are taken down and eaten, so that the household shares in the deity’s strength.
 
 The custom comes from samurai families, who set the cakes before their armour. A blade suggested ritual suicide, so they used a mallet; and since “break” was an unlucky word, they said “open”. Most regions keep the 11th, though parts of Kansai choose the 15th or 20th, and parts of Kyoto the 4th.`,
     customs: `Take the cakes down in the morning, and try to use every crumb.

@@ -4,13 +4,13 @@ export const july = {
   hangesho: {
     origin: `About eleven days after the solstice, when the Sun reaches 100° of longitude, the almanac notes the sprouting of a medicinal herb, the crow-dipper, {半夏|hange}. A different plant, whose leaves turn half white about now, shares the day’s name.
 
-For farmers it was a deadline. Rice planted any later was expected to yield poorly, and those who had finished took a few days off. Folklore said that poison fell from the sky today, so wells were covered. The downpours that close the rainy season were feared with better reason.`,
-    customs: `Keep the day light, and borrow a supper from one of the regions that still mark it.
+For farmers it was a deadline. Rice planted any later was expected to yield poorly, and those who had finished took a few days off. Folklore said that poison fell from the sky on this day, so wells were covered. The downpours that close the rainy season were feared with better reason.`,
+    customs: `Plan little for the day, and borrow a supper from one of the regions that still mark it.
 
 - Kansai eats octopus, {蛸|tako}, so that the rice will grip the soil as firmly. Slice it, boiled, and dress it with salted cucumber and sweet vinegar.
 - Kagawa makes udon.
 - Ōno, in Fukui, grills whole mackerel.
-- Nara rolls wheat and rice cakes in roasted soya flour.
+- Nara pounds wheat into its rice cakes and rolls them in roasted soya flour.
 
 The heaviest rain often comes now, so check your emergency bag and your route to shelter.`,
   },
@@ -39,7 +39,7 @@ In Japan people called on parents and relatives at that season with noodles or r
 If you are late, ask the shop to label it as a summer greeting instead. When you receive a gift, send your thanks promptly.`,
   },
   doyoNoUshi: {
-    origin: `Each season ends with a spell of about eighteen days called {土用|doyō}. Summer’s is the hottest time of the year, and its Day of the Ox is set aside for keeping up one’s strength. The twelve animals repeat every twelve days, so some years have two.
+    origin: `Each season ends with a spell of about eighteen days ruled by the earth element, {土用|doyō}. Summer’s is the hottest time of the year, and its Day of the Ox is set aside for keeping up one’s strength. The twelve animals repeat every twelve days, so some years have two.
 
 Eel was recommended for summer weariness as early as the eighth century, in a teasing poem by Ōtomo no Yakamochi. Eating it on this day caught on in the Edo period. The inventor Hiraga Gennai is often credited with the idea, as an advertisement, but there is no firm evidence.`,
     customs: `Book an eel restaurant well ahead. To reheat shop-bought grilled eel, {蒲焼|kabayaki}, sprinkle it with sake and warm it gently in a covered pan.

@@ -2,7 +2,7 @@ import type { ArticleBodies } from '@/types/articleTexts';
 
 export const june = {
   koromogae: {
-    origin: `On the first day of the fourth and tenth lunar months, the Heian court changed its robes and even its furnishings. The samurai of the Edo period did it four times a year, moving on fixed dates between padded, lined and unlined kimono, {単衣|hitoe}.
+    origin: `On the first day of the fourth and tenth lunar months, the Heian court changed its robes and even its furnishings. The samurai of the Edo period did it four times a year, moving on fixed dates between padded, lined and unlined kimono.
 
 Today’s dates, 1 June and 1 October, spread from the official uniforms of the Meiji era. Many schools and workplaces still follow them, with allowances for a long country: summer dress has a shorter season in Hokkaidō and a longer one in Okinawa.`,
     customs: `Take the date as a guide and wait for a dry day, so that you do not pack damp away with the clothes.
@@ -40,7 +40,7 @@ The shoguns certainly took the day seriously, covering the great hall of Edo Cas
 Eat fresh sweets the same day, with carefully made tea, and look before you bite.`,
   },
   geshi: {
-    origin: `Today the Sun climbs highest and stays longest. Tokyo has about fourteen and a half hours of daylight, nearly five more than in midwinter, and Hokkaidō has over fifteen.
+    origin: `At the solstice the Sun climbs highest and stays longest. Tokyo has about fourteen and a half hours of daylight, nearly five more than in midwinter, and Hokkaidō has over fifteen.
 
 Much of it is spent behind rain clouds. Japan has few nationwide midsummer customs, perhaps because everyone was busy planting rice. One local exception is at Futami, in Mie, where the Sun now rises between the Wedded Rocks, {夫婦岩|meoto-iwa}, and worshippers wade into the sea at dawn to greet it.`,
     customs: `See the length of the day for yourself.

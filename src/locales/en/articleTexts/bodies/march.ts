@@ -2,9 +2,9 @@ import type { ArticleBodies } from '@/types/articleTexts';
 
 export const march = {
   hinamatsuri: {
-    origin: `The third day of the third month was once a day for washing away bad luck at the water’s edge. In Japan people passed their troubles to a figure of paper or grass, {人形|hitogata}, and let a river take it, as some in Tottori still do.
+    origin: `The third day of the third month was once a day for washing away bad luck at the water’s edge. In Japan, people passed their troubles to a figure of paper or grass, {人形|hitogata}, and let a river take it, as some in Tottori still do.
 
-That rite is thought to have merged with the doll games of children at the Heian court. The dolls grew too fine to float away and were put on show instead. By the Edo period the day had become a celebration of daughters, named for the peach trees then in flower.`,
+That rite is thought to have merged with the doll games of children at the Heian court. The dolls grew too fine to float away and were put on show instead. By the Edo period the day had become a celebration of daughters, also called the Peach Festival after the trees then in flower.`,
     customs: `Set out the dolls between the start of spring and late February. The emperor usually sits on your left in Tokyo and on your right in Kyoto.
 
 - Offer peach blossom, rice puffs and diamond-shaped rice cakes, {菱餅|hishimochi}.
@@ -45,14 +45,14 @@ When two such days are equally near, almanacs differ. This one takes the earlier
 
 - In spring, offer rice or sake and pray for the seeds that you will sow.
 - In autumn, offer new rice or the season’s vegetables.
-- Some regions leave the soil undisturbed today. Skip the gardening and clean your tools.
+- Some regions leave the soil undisturbed on this day. Skip the gardening and clean your tools.
 
-Customs are very local. Villages in Tokushima gather at a stone pillar, and at {筥崎宮|Hakozaki-gū} in Fukuoka people take home sand from the beach to purify themselves.`,
+Customs are very local. Villages in Tokushima gather at a stone pillar, and at Hakozaki Shrine in Fukuoka people take home sand from the beach to purify themselves.`,
   },
   hanami: {
     origin: `Japan’s earliest poets wrote more about plum than cherry. Tastes changed in the Heian period, and a banquet held by Emperor Saga in 812 is among the first cherry viewings on record. Villagers had their own spring picnics, and read the coming harvest in the blossom.
 
-It became everyone’s pleasure in the Edo period, when the shogun Yoshimune had cherries planted at {飛鳥山|Asukayama} and elsewhere. The dates shown here are only a guide, for the lowlands from Kantō to Kyūshū. The season varies each year, and reaches the north in April and May.`,
+It became everyone’s pleasure in the Edo period, when the shogun Yoshimune had cherries planted at Asukayama and elsewhere. The dates shown here are only a guide, for the lowlands from Kantō to Kyūshū. The season varies each year, and reaches the north in April and May.`,
     customs: `The common cherry peaks about a week after its first flowers open. Watch the forecast from early March and keep two dates free in case of rain.
 
 - Pack a mat, a hot drink, rubbish bags and a blanket.

@@ -4,7 +4,7 @@ export const may = {
   hachijuhachiya: {
     origin: `Count the start of spring as day one, and the eighty-eighth day brings you to the edge of summer. This marker was added to the almanac for Japanese farmers, who took it as the end of late frosts and the signal to sow.
 
-The number is a happy one, since the characters for 88 combine to make the one for rice, {米|kome}. A well-loved school song ties the day to tea picking. The harvest really varies by region, but leaves picked today are said to bring long life.`,
+The number is a happy one, since the characters for eight, ten and eight combine to make the one for rice, {米|kome}. A well-loved school song ties the day to tea picking. The harvest really varies by region, but leaves picked on this day are said to bring long life.`,
     customs: `Buy a small packet of new tea, {新茶|shincha}, and finish it within about two weeks, while it is fragrant.
 
 1. Put two heaped teaspoons of leaves in the pot for two people.
@@ -22,7 +22,7 @@ To the samurai, the plant’s name sounded like a word for martial spirit, and t
 
 ## A sweet flag bath
 
-1. Buy the leaves from a greengrocer or florist. The flowering iris shares the name but has no scent.
+1. Buy the leaves from a greengrocer or florist. The flowering iris shares the name, but its leaves have no scent.
 2. Tie about ten in a bundle and run the bath over them.
 3. Soak and breathe in.
 

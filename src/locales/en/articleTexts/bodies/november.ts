@@ -9,7 +9,7 @@ In western Japan it became a harvest festival, when children go from door to doo
 
 ## Bring out the heated table
 
-The Boar is a water sign, so a fire first lit today was thought safe. Tea masters open their winter hearth about now, and households set up the {炬燵|kotatsu}.
+The Boar is a water sign, so a fire first lit on this day was thought safe. Tea masters open their winter hearth about now, and households set up their heated table, {炬燵|kotatsu}.
 
 1. Air the quilt and dust the heater.
 2. Check the cord and plug for damage or scorching.
@@ -22,7 +22,7 @@ Children go round chanting and beating the earth with tight bundles of straw, {�
     customs: `Make rice cakes from the new crop, offer them at dusk and then share them.
 
 - In Nagano, the scarecrow, {案山子|kakashi}, is carried home and thanked with rice cakes and daikon. In the same spirit, wash your garden tools and put them away.
-- Some districts stay out of the daikon field today.
+- Some districts stay out of the daikon field on this day.
 - After dark, look south for a moon a little fuller than half.
 
 It is thought lucky to have clear skies for all three autumn moons: the fifteenth night, the thirteenth and this one.`,
@@ -47,12 +47,12 @@ The date may commemorate a ceremony for the son of the shogun Tsunayoshi, or may
 
 1. Book the outfit, dressing and photographs in summer.
 2. Ask the shrine about times and the fee. Put it in an envelope with a red and white bow, under the child’s name.
-3. Take familiar shoes, a change of clothes and a tidy snack.
+3. Take familiar shoes, a change of clothes and a bite-sized snack.
 
 Cut the long “thousand-year” sweet, {千歳飴|chitose-ame}, into short pieces, to be eaten sitting down. Leave plenty of time for rests.`,
   },
   niinamesai: {
-    origin: `Tonight the Emperor offers the year’s new grain to the deities and then tastes it himself. Such a rite is mentioned in Japan’s oldest books, and the first of each reign is a great ceremony of its own, the {大嘗祭|daijōsai}.
+    origin: `On this night the Emperor offers the year’s new grain to the deities and then tastes it himself. Such a rite is mentioned in Japan’s oldest books, and the first of each reign is a great ceremony of its own, the {大嘗祭|daijōsai}.
 
 It used to fall on a Day of the Rabbit in the eleventh lunar month. In 1873, the first year of the solar calendar, the chosen day was 23 November, and there it stayed. The holiday became Labour Thanksgiving Day in 1948, but the palace and shrines across the country still keep the rite.`,
     customs: `See the rice and vegetables heaped at your local shrine, then cook some new rice, {新米|shinmai}, with care.

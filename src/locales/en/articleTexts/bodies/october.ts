@@ -26,7 +26,7 @@ The Moon is not quite round, and is loved for having a little way still to go. W
 In Edo, seeing only one of the two autumn moons, {片見月|katamizuki}, was thought unlucky. If you watched the first, go back to the same spot, this time with a blanket and hot tea.`,
   },
   kannamesai: {
-    origin: `Of the many rites at the Ise Shrines, the most important offers the year’s first rice to the sun goddess, {天照大御神|Amaterasu Ōmikami}. It belonged to the ninth lunar month, and was moved to October in the Meiji era because the rice was not ripe by the new September.
+    origin: `Of the many rites at the Ise Shrines, the most important offers the year’s first rice to the sun goddess, Amaterasu. It belonged to the ninth lunar month, and was moved to October in the Meiji era because the rice was not ripe by the new September.
 
 It opens at the Outer Shrine on the night of the 15th and continues at the Inner Shrine to the 17th. Sheaves from the Emperor’s own paddy and from farms across the country are hung on the fences. Ritual vessels are renewed, so it is also called Ise’s New Year.`,
     customs: `At Ise, visit the Outer Shrine first and then the Inner. The night rites are closed to visitors, but by day you can see the sheaves, {懸税|kakechikara}, on the fences. Check the opening hours before you go.

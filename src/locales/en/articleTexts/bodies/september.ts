@@ -2,10 +2,10 @@ import type { ArticleBodies } from '@/types/articleTexts';
 
 export const september = {
   nihyakutoka: {
-    origin: `Two hundred and ten days from the start of spring, the rice is flowering and typhoons are on their way. One night’s wind could undo a year’s work, so the almanac marked the day as dangerous. Storms are no likelier on this date than on its neighbours; it is a reminder.
+    origin: `On the 210th day, counting the start of spring as the first, the rice is flowering and typhoons are on their way. One night’s wind could undo a year’s work, so the almanac marked the day as dangerous. Storms are no likelier on this date than on its neighbours; it is a reminder.
 
 Many villages hold rites to calm the wind, {風祭|kazamatsuri}, and the night dances of Yatsuo, in Toyama, belong to the same season. The first of September, the date of the Great Kantō Earthquake, is also Disaster Prevention Day.`,
-    customs: `Go over your preparations, {防災|bōsai}, while the sky is calm.
+    customs: `Go over your emergency supplies while the sky is calm.
 
 - Store food and water for at least three days, allowing three litres a person a day. Use and replace anything near its date.
 - Test the torch and radio, and check batteries, emergency toilets and medicines.
@@ -30,7 +30,7 @@ Unlike the seven herbs of spring, these are for looking at. Back at home, get ou
   choyo: {
     origin: `In Chinese thought odd numbers are yang, and the ninth day of the ninth month doubles the greatest of them. People climbed a hill and drank chrysanthemum wine to escape misfortune and live long.
 
-The Heian court held poetry banquets among the flowers. Ladies covered the blooms overnight with silk floss, {被綿|kisewata}, and wiped their skin with the scented dew to keep age away; Murasaki Shikibu records such a gift in her diary. The lunar date fell in the flowers’ prime. Today’s comes a little early for them.`,
+The Heian court held poetry banquets among the flowers. Ladies covered the blooms overnight with silk floss, {被綿|kisewata}, and wiped their skin with the scented dew to keep age away; Murasaki Shikibu records such a gift in her diary. The lunar date fell in the flowers’ prime. The modern one comes a little early for them.`,
     customs: `Buy chrysanthemums for the vase and edible ones for the table. Never eat a florist’s flowers.
 
 - Float a few petals on cold sake, {菊酒|kikuzake}, or on tea.
@@ -56,7 +56,7 @@ Eat the offerings afterwards. Dumplings can choke small children, so take care.`
     origin: `Day and night are nearly equal again, and red spider lilies appear along the paddies and among the graves. The equinox is a public holiday, set aside by law for honouring ancestors and remembering the dead.
 
 Buddhist teachers often give the middle day to gratitude, and each of the other six to one of the perfections, {六波羅蜜|roku-haramitsu}: generosity, discipline, patience, effort, calm and wisdom. The week is as much for looking at one’s own life as for looking back.`,
-    customs: `Visit the family grave, clear the summer’s weeds and offer flowers and incense. The sweet of the week is {お萩|ohagi}, said to be named after the bush clover.
+    customs: `Visit the family grave, clear the summer’s weeds and offer flowers and incense. The sweet of the week is rice in bean paste, {お萩|ohagi}, said to be named after the bush clover.
 
 1. Cook 150 g of glutinous rice with a little ordinary rice.
 2. While it is hot, pound it until half the grains are crushed, and shape about eight balls.
