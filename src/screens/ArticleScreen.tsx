@@ -1,8 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
+import { ArticleContent } from '@/components/articles/ArticleContent';
+import { BadLinkScreen } from '@/components/faults/BadLinkScreen';
 import { Screen } from '@/components/ui/Screen';
+import { getUpcomingArticleYear, isArticleId } from '@/domain/articles';
+import { parseYear } from '@/domain/parseYear';
+import { MAX_YEAR, MIN_YEAR } from '@/domain/time';
+import { useToday } from '@/hooks/useToday';
+import type { StackRouteProps } from '@/types/routes';
 
-export function ArticleScreen() {
+export function ArticleScreen({ route }: StackRouteProps<'Article'>) {
   const { t } = useTranslation();
-  return <Screen header={{ title: t('common.appName'), leading: 'back' }}>{null}</Screen>;
+  const today = useToday();
+  const { articleId, year: yearText } = route.params;
+
+  if (!isArticleId(articleId)) return <BadLinkScreen message={t('articles.badLink.articleId')} />;
+
+  // A query parameter that a link repeats arrives as an array.
+  const year =
+    yearText === undefined ? getUpcomingArticleYear(articleId, today) : parseYear(String(yearText));
+  if (year === null) {
+    return <BadLinkScreen message={t('articles.badLink.year', { minYear: MIN_YEAR, maxYear: MAX_YEAR })} />;
+  }
+
+  return (
+    <Screen header={{ title: t('drawer.Articles'), leading: 'back' }}>
+      <ArticleContent key={articleId} articleId={articleId} year={year} today={today} />
+    </Screen>
+  );
 }

@@ -19,5 +19,6 @@ export interface ArticleBody {
   customs: string;
 }
 
+export type ArticleTab = keyof ArticleBody;
 export type ArticleHeadings = Record<ArticleId, ArticleHeading>;
 export type ArticleBodies = Record<ArticleId, ArticleBody>;

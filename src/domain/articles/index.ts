@@ -1,4 +1,5 @@
 export { ARTICLE_IDS, type ArticleId, isArticleId } from './catalog';
 export * from './listing';
 export * from './occurrences';
+export * from './schedule';
 export * from './season';

@@ -13,7 +13,7 @@ export const articles: typeof ja = {
   period: '{{start}} – {{end}}',
   until: 'Until {{date}}',
   tabs: { label: 'Parts of the reading', origin: 'Origin', customs: 'What to do' },
-  dates: { title: 'Dates', thisYear: 'This year', nextYear: 'Next year' },
+  dates: { thisYear: 'This year, {{year}}', nextYear: 'Next year, {{year}}', otherYear: 'In {{year}}' },
   eho: {
     title: 'The lucky direction for {{year}}',
     note: 'On Setsubun, face the ehō of the almanac’s new year, which begins the next day.',

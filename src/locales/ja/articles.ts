@@ -11,10 +11,14 @@ export const articles = {
   period: '{{start}}〜{{end}}',
   until: '{{date}}まで',
   tabs: { label: '読みものの内容', origin: '由来', customs: 'すること' },
-  dates: { title: '日取り', thisYear: '今年', nextYear: '来年' },
+  dates: {
+    thisYear: '今年（{{year}}）の日取り',
+    nextYear: '来年（{{year}}）の日取り',
+    otherYear: '{{year}}の日取り',
+  },
   eho: {
     title: '{{year}}年の{恵方|えほう}',
-    note: '節分には、翌日の立春から始まる新しい年の恵方を向きます。',
+    note: '立春から始まる、新しい年の恵方です。',
     openMap: '恵方マップで見る',
   },
   badLink: {
