@@ -28,6 +28,7 @@ export function AddToCalendarButton({ date }: { date: IsoDate }) {
     const draft = { date, title: note || formatDayMarks(date), notes: formatDayAlmanac(date) };
     try {
       const result = await calendarAccess.openEventEditor(draft);
+      if (result === 'saved') dispatch(showNotice('calendarEventSaved'));
       setIsDenialVisible(result === 'permissionDenied');
     } catch {
       dispatch(showNotice('calendarEditorFailed'));

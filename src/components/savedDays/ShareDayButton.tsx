@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import type { IsoDate } from '@/domain/time';
 import { useDayFormats } from '@/hooks/useDayFormats';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSystemActions } from '@/hooks/useSystemActions';
 
 /** A header action that hands the day's almanac to the system's share sheet. */
@@ -10,11 +11,6 @@ export function ShareDayButton({ date }: { date: IsoDate }) {
   const { t } = useTranslation();
   const { formatDayAlmanac } = useDayFormats();
   const { shareText } = useSystemActions();
-  return (
-    <IconButton
-      icon="share-outline"
-      label={t('savedDays.share')}
-      onPress={() => shareText(formatDayAlmanac(date))}
-    />
-  );
+  const shareDay = useSingleFlight(() => shareText(formatDayAlmanac(date)));
+  return <IconButton icon="share-outline" label={t('savedDays.share')} onPress={shareDay} />;
 }

@@ -1,5 +1,15 @@
 export { BUILDING_CHOKU } from './dayMarks';
 export * from './ids';
 export * from './monthHighlights';
-export { getPurposeRule, type PurposeRule } from './purposeRules';
+export {
+  CAUTION_SCORE,
+  getFavouredMarkScore,
+  getPurposeRule,
+  MIN_RANKED_SCORE,
+  type PurposeRule,
+} from './purposeRules';
+export * from './quickPeriods';
+export * from './searchFilters';
 export * from './searchLuckyDays';
+export * from './searchParameters';
+export * from './searchPeriod';

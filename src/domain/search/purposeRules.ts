@@ -24,9 +24,9 @@ const PURPOSE_RULES: Record<Purpose, PurposeRule> = {
   shrine:   { favoured: ['kamiyoshi', 'kishuku'],                 cautions: [],                                   exclusions: [] },
 };
 
-/** Any other favoured mark scores 1. */
 const MAJOR_MARK_SCORES: Partial<Record<DayMark, number>> = { tenshanichi: 6, taian: 4, ichiryu: 2 };
 
+export const CAUTION_SCORE = -1;
 export const MIN_RANKED_SCORE = 2;
 
 /** The rule of `purpose`, joined with the rule that every purpose shares. */
@@ -39,7 +39,10 @@ export function getPurposeRule(purpose: Purpose): PurposeRule {
   };
 }
 
-/** Each caution costs 1. */
+export function getFavouredMarkScore(mark: DayMark): number {
+  return MAJOR_MARK_SCORES[mark] ?? 1;
+}
+
 export function getScore(reasons: readonly DayMark[], cautions: readonly DayMark[]): number {
-  return reasons.reduce((sum, mark) => sum + (MAJOR_MARK_SCORES[mark] ?? 1), 0) - cautions.length;
+  return reasons.reduce((sum, mark) => sum + getFavouredMarkScore(mark), cautions.length * CAUTION_SCORE);
 }

@@ -13,6 +13,7 @@ import {
 import { createMarkRules, selectMarks } from './dayMarks';
 import type { DayMark, Purpose } from './ids';
 import { getPurposeRule, getScore, MIN_RANKED_SCORE } from './purposeRules';
+import type { DayType } from './searchFilters';
 
 export const MAX_SEARCH_YEARS = 3;
 
@@ -27,7 +28,7 @@ export interface LuckyDayQuery {
   /** Keeps only these days of the week, 0 (Sunday) to 6. Absent or empty keeps every day. */
   weekdays?: readonly number[];
   /** `daysOff` keeps Saturdays, Sundays and public holidays; `workdays` keeps the rest. */
-  dayType?: 'any' | 'workdays' | 'daysOff';
+  dayType?: DayType;
   /** Treats every caution as an exclusion. */
   excludesCautions?: boolean;
   /** Excludes the tenchūsatsu days of a person born on this date. */
