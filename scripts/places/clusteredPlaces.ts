@@ -1,5 +1,5 @@
 import { getCyclicItem } from '@/domain/cycle';
-import { getDestination } from '@/domain/geo';
+import { getDestination } from '@/domain/geo/destination';
 import { PLACE_CATEGORIES, type PlaceRecord } from '@/domain/places';
 
 /** `percent` of the places lie around each centre, at a mean distance of `spreadKm`. */

@@ -1,6 +1,6 @@
 import { createPlaceRecord } from '@test/fakes/FakePlaceSource';
 
-import { getDestination } from '@/domain/geo';
+import { getDestination } from '@/domain/geo/destination';
 import type { PlaceRecord } from '@/domain/places';
 
 import { mergePlaces } from './mergePlaces';

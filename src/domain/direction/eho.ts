@@ -4,10 +4,8 @@ import { assertSupportedYear, getDateParts, MIN_YEAR, type IsoDate } from '../ti
 import { clampToSupportedDates } from './dateRange';
 
 export const EHO_BEARINGS_DEG = [75, 165, 255, 345] as const;
-export const EHO_WIDTHS_DEG = [15, 30] as const;
 
 export type EhoBearingDeg = (typeof EHO_BEARINGS_DEG)[number];
-export type EhoWidthDeg = (typeof EHO_WIDTHS_DEG)[number];
 
 /** The supported dates before the first risshun belong to the previous year. */
 export const MIN_EHO_YEAR = MIN_YEAR - 1;

@@ -1,10 +1,7 @@
-import { getDestination, type Coordinates } from '../geo';
+// Not exported by index.ts, so that Turf loads with the map screens and not at start-up.
+import type { Bounds, Coordinates } from '../geo';
+import { getDestination } from '../geo/destination';
 import type { Sector } from './sector';
-
-export interface Bounds {
-  southWest: Coordinates;
-  northEast: Coordinates;
-}
 
 /** Maps join vertices with straight lines. At these steps a line strays under 50 m from the true outline. */
 const MAX_EDGE_STEP_KM = 25;

@@ -3,3 +3,8 @@ export interface Coordinates {
   lat: number;
   lon: number;
 }
+
+export interface Bounds {
+  southWest: Coordinates;
+  northEast: Coordinates;
+}

@@ -3,7 +3,8 @@ import { distance } from '@turf/distance';
 import fc from 'fast-check';
 
 import { getAngleBetweenDeg } from './angle';
-import { getCircleExtent, getCrossTrackDistanceKm, getDestination, getDisplacement } from './greatCircle';
+import { getDestination } from './destination';
+import { getCircleExtent, getCrossTrackDistanceKm, getDisplacement } from './greatCircle';
 
 const SEED = 20_260_204;
 const TOKYO = { lat: 35.68124, lon: 139.76712 };

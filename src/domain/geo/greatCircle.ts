@@ -1,5 +1,3 @@
-import { destination } from '@turf/destination';
-
 import { RADIANS_PER_DEGREE } from './angle';
 import type { Coordinates } from './coordinates';
 
@@ -48,13 +46,6 @@ export function createDisplacementCalculator(
 
 export function getDisplacement(origin: Coordinates, target: Coordinates): Displacement {
   return createDisplacementCalculator(origin)(target.lat, target.lon);
-}
-
-/** Longitude is continuous from `origin`, so it can pass ±180. */
-export function getDestination(origin: Coordinates, { distanceKm, bearingDeg }: Displacement): Coordinates {
-  const { coordinates } = destination([origin.lon, origin.lat], distanceKm, bearingDeg).geometry;
-  const [lon = NaN, lat = NaN] = coordinates;
-  return { lat, lon };
 }
 
 /** The distance from a point `distanceKm` away to the great circle that leaves `offsetDeg` off its bearing. */

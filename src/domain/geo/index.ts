@@ -1,3 +1,3 @@
 export * from './angle';
-export type { Coordinates } from './coordinates';
+export type { Bounds, Coordinates } from './coordinates';
 export * from './greatCircle';

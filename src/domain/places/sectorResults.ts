@@ -48,3 +48,14 @@ export function selectSectorResults(places: readonly Place[], sectors: readonly 
   }
   return results.sort((first, second) => first.place.distanceKm - second.place.distanceKm);
 }
+
+/** More markers than this make a map with custom marker views stutter. */
+export const MAX_MARKER_COUNT = 80;
+
+/** The results to mark: the nearest ones, then every nth of the rest, so that markers span the sectors. */
+export function selectMarkedResults(results: readonly SectorResult[]): readonly SectorResult[] {
+  if (results.length <= MAX_MARKER_COUNT) return results;
+  const nearestCount = MAX_MARKER_COUNT / 2;
+  const stepSize = Math.ceil((results.length - nearestCount) / (MAX_MARKER_COUNT - nearestCount));
+  return results.filter((_, index) => index < nearestCount || (index - nearestCount) % stepSize === 0);
+}

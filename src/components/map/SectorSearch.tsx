@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { getOriginCoordinates } from '@/domain/direction';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { selectHome } from '@/store/profileSlice';
+
+import { LocationSheet, type LocationStep } from './LocationSheet';
+import { MapWithResults, type SectorSearchProps } from './MapWithResults';
+import { NoHomeStatus } from './NoHomeStatus';
+
+/** The body of both map screens: the choice of origin, the map and the places inside the sectors. */
+export function SectorSearch(props: SectorSearchProps) {
+  const { t } = useTranslation();
+  const coordinates = getOriginCoordinates(props.origin, useAppSelector(selectHome));
+  const [locationStep, setLocationStep] = useState<LocationStep | null>(null);
+
+  return (
+    <>
+      {coordinates ? (
+        <MapWithResults {...props} coordinates={coordinates} onOpenLocationSheet={setLocationStep} />
+      ) : (
+        <ScrollContent>
+          <NoHomeStatus onChooseCity={() => setLocationStep('list')} />
+        </ScrollContent>
+      )}
+      {locationStep && (
+        <LocationSheet
+          title={t('map.location.origin')}
+          center={coordinates}
+          initialStep={locationStep}
+          pointHint={coordinates ? t('map.location.longPressHint') : undefined}
+          onSelect={props.onOriginChange}
+          onClose={() => setLocationStep(null)}
+        />
+      )}
+    </>
+  );
+}
