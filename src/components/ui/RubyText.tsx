@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { parseRuby, stripRuby, type RubySegment } from '@/locales/ruby';
-import type { Color, TextVariant } from '@/theme';
+import { TEXT_VARIANTS, type Color, type TextVariant } from '@/theme';
 
 import { AppText, useFontStyle } from './AppText';
 import { splitIntoUnbreakableRuns } from './splitIntoUnbreakableRuns';
@@ -24,6 +24,8 @@ interface RubyTextProps {
 
 const JUSTIFY_CONTENT = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 const LATIN_WIDTH_EM = 0.56;
+/** The widest reading that fits a card's row on a 320-point screen. */
+const MAX_READING_WIDTH = 210;
 /** How far the base text's line box reaches above its glyphs, as a fraction of the leading. */
 const LEADING_ABOVE = 0.5;
 
@@ -44,7 +46,9 @@ export const RubyText = memo(function RubyText({
 }: RubyTextProps) {
   const { isFuriganaVisible } = useTheme();
   const baseFont = useFontStyle(variant, maxScale);
-  const readingFont = useFontStyle('furigana', maxScale);
+  const segments = parseRuby(markup);
+  const readingMaxScale = getReadingMaxScale(segments, maxScale);
+  const readingFont = useFontStyle('furigana', readingMaxScale);
   const plainText = stripRuby(markup);
   const textProps = { variant, color, maxScale };
   const leadingAbove = (baseFont.lineHeight - baseFont.fontSize) * LEADING_ABOVE;
@@ -61,7 +65,6 @@ export const RubyText = memo(function RubyText({
     );
   }
 
-  const segments = parseRuby(markup);
   const isSingleSegment = segments.length === 1;
 
   const renderSegment = (segment: RubySegment, key: number) => {
@@ -96,7 +99,7 @@ export const RubyText = memo(function RubyText({
           aria-hidden
           variant="furigana"
           color={readingColor}
-          maxScale={maxScale}
+          maxScale={readingMaxScale}
           align="center"
           numberOfLines={1}
           style={styles.reading}
@@ -128,6 +131,14 @@ export const RubyText = memo(function RubyText({
     </View>
   );
 });
+
+function getReadingMaxScale(
+  segments: RubySegment[],
+  maxScale: number = TEXT_VARIANTS.furigana.maxScale,
+): number {
+  const longestWidthEm = Math.max(0, ...segments.map(({ reading }) => getWidthEm(reading ?? '')));
+  return Math.min(maxScale, MAX_READING_WIDTH / (longestWidthEm * TEXT_VARIANTS.furigana.fontSize));
+}
 
 function getWidthEm(reading: string): number {
   return reading.length * (/[ぁ-ヿ]/.test(reading) ? 1 : LATIN_WIDTH_EM);
