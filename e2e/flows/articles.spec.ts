@@ -38,3 +38,13 @@ test('the Setsubun article opens the Ehō Map for the new year', async ({ page }
 
   await expect(page).toHaveURL(/\/eho\/2025/);
 });
+
+test('Day Detail opens the day’s article, and Back returns to the day', async ({ page }) => {
+  await openApp(page, { path: 'day/2025-10-06', profile: 'skipped' });
+
+  await pressButton(page, /^Readings, Jūgoya/);
+  await expect(page).toHaveURL(/\/readings\/jugoya\?year=2025/);
+  await pressButton(page, 'Back');
+
+  await expect(page).toHaveURL(/\/day\/2025-10-06/);
+});
