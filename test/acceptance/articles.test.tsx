@@ -193,6 +193,14 @@ describe('the Setsubun article', () => {
     expect(screen.getByText('255°')).toBeOnTheScreen();
   });
 
+  it('opens the Ehō Map for 2025 on 2025-02-02, when the map’s own year is 2024', async () => {
+    await openArticle('setsubun', { now: '2025-02-02', profile: 'home' });
+
+    await pressControl('Open the Ehō Map');
+
+    expect(await screen.findByRole('button', { name: 'Choose a year, 2025' })).toBeOnTheScreen();
+  });
+
   it('shows the next Setsubun’s ehō, 165°, from 2025-02-03', async () => {
     await openArticle('setsubun', { now: '2025-02-03' });
 
