@@ -3,6 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+// A screenshot written to `build/screenshots` must not trigger a refresh.
+config.resolver.blockList = [...config.resolver.blockList, /[\\/]build[\\/](screenshots|playwright)[\\/]/];
 // expo-sqlite runs in the browser as WebAssembly.
 config.resolver.assetExts.push('wasm');
 

@@ -31,7 +31,7 @@ export async function renderApp({ path, customProfile, services, ...options }: R
       .mockResolvedValue(launchPath === undefined ? null : `hiyori://${launchPath}`);
     render(<App services={{ ...fakes, ...services }} />);
     await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
-    await flushPromises();
+    await waitForDeferredWork();
   };
   await launchApp(path);
 
@@ -49,6 +49,11 @@ export async function renderApp({ path, customProfile, services, ...options }: R
 /** Lets the promises that are under way, such as a write to the database, settle. */
 export async function flushPromises(): Promise<void> {
   await act(async () => {});
+}
+
+/** Waits for the computations that follow a paint; see `useDeferredResult`. */
+export async function waitForDeferredWork(): Promise<void> {
+  await act(() => new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
