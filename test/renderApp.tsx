@@ -58,7 +58,7 @@ export async function waitForDeferredWork(): Promise<void> {
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await flushPromises();
+  await waitForDeferredWork();
 }
 
 /** Replaces the field's text and leaves the field. */
@@ -75,11 +75,12 @@ export async function openDrawerEntry(name: string): Promise<void> {
   const entry = entries.find(({ props }) => props.accessibilityLabel === name);
   if (!entry) throw new Error(`The drawer has no entry with name "${name}"`);
   fireEvent.press(entry);
-  await flushPromises();
+  await waitForDeferredWork();
 }
 
 export async function returnToForeground(): Promise<void> {
   await act(async () => {
     DeviceEventEmitter.emit('appState:change', 'active');
   });
+  await waitForDeferredWork();
 }

@@ -24,11 +24,15 @@ jest.mock(
 );
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const renderScrollView = (props: object) =>
+    require('react').createElement(require('react-native').ScrollView, props);
+  return {
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+    useBottomSheetScrollableCreator: () => renderScrollView,
+  };
+});
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
