@@ -16,12 +16,13 @@ export const states: ScreenState[] = [
     },
   },
   {
-    name: 'calendar-firstMonth',
-    path: 'calendar/1600-01',
+    name: 'calendar-noMatch',
+    path: 'calendar/2027-11',
     profile: 'home',
     prepare: (page, _t, language) =>
       page.getByRole('checkbox', { name: getAlmanacTerms(language).flags.tenshanichi.label }).click(),
   },
+  { name: 'calendar-firstMonth', path: 'calendar/1600-01', profile: 'home' },
   {
     name: 'calendar-picker',
     path: 'calendar',

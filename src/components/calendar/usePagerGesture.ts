@@ -27,10 +27,10 @@ export function usePagerGesture(
 
   useLayoutEffect(() => {
     if (targetIndex.get() === monthIndex) return;
+    const isAdjacent = Math.abs(targetIndex.get() - monthIndex) === 1;
     targetIndex.set(monthIndex);
-    // A distant month slides in from its neighbour, since the pages between are not rendered.
-    position.set(clamp(position.get(), monthIndex - 1, monthIndex + 1));
-    position.set(withTiming(monthIndex, TIMING));
+    // A distant month appears at once, since the pages between are not rendered.
+    position.set(isAdjacent ? withTiming(monthIndex, TIMING) : monthIndex);
   }, [monthIndex, position, targetIndex]);
 
   const gesture = useMemo(

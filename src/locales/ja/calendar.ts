@@ -8,7 +8,7 @@ export const calendar = {
   pickerTitle: '年月を選ぶ',
   firstMonth: '日和の暦は{{month}}から始まります。',
   lastMonth: '日和の暦は{{month}}までです。',
-  matchCount: '{{month}}に当てはまる日は{{dayCount}}日あります。',
+  matchCount: '{{month}}に当てはまる日は{{dayCount}}件です。',
   noMatch: '{{month}}に当てはまる日はありません。',
   cell: {
     today: '今日',

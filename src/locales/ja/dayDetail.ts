@@ -57,6 +57,6 @@ export const dayDetail = {
   badLink: {
     malformed: 'リンクの日付を読み取れませんでした。日付は 2024-02-04 の形で指定します。',
     outOfRange: '{{date}} は、日和の暦の範囲（{{minYear}}年から{{maxYear}}年まで）の外にあります。',
-    nonexistent: '{{date}} という日付は存在しません。',
+    nonexistent: 'リンクの日付（{{date}}）は、暦にない日付です。',
   },
 };
