@@ -1,4 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { expect, openApp, pressButton, test } from '../support/test';
+
+/** A browser delivers a link to a running page as a change of its history. */
+async function openLinkWhileRunning(page: Page, path: string): Promise<void> {
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
 
 test('the link to 2024-02-04 shows risshun at launch', async ({ page }) => {
   await openApp(page, { path: 'day/2024-02-04', profile: 'home' });
@@ -9,11 +19,7 @@ test('the link to 2024-02-04 shows risshun at launch', async ({ page }) => {
 test('the link to 2024-02-04 shows risshun while the app is running', async ({ page }) => {
   await openApp(page, { path: 'settings', profile: 'home' });
 
-  // A browser delivers a link to a running page as a change of its history.
-  await page.evaluate(() => {
-    history.pushState(null, '', '/day/2024-02-04');
-    dispatchEvent(new PopStateEvent('popstate'));
-  });
+  await openLinkWhileRunning(page, '/day/2024-02-04');
 
   await expect(page.getByRole('button', { name: /^Solar term, Risshun/ })).toBeVisible();
 });
@@ -33,7 +39,7 @@ test('switching furigana off hides the readings', async ({ page }) => {
   await page.getByRole('switch').click();
   await expect(page.getByRole('switch')).not.toBeChecked();
 
-  await page.goto('/day/2024-02-04');
+  await openLinkWhileRunning(page, '/day/2024-02-04');
 
   await expect(page.getByRole('button', { name: /^二十四節気, 立春/ })).toBeVisible();
   await expect(page.getByText('りっしゅん')).toHaveCount(0);

@@ -227,7 +227,6 @@ it.each(['Find a lucky day', 'Saved days'])('opens "%s" from the header', async 
   await renderCalendar();
 
   await pressControl(name);
-  await waitForDeferredResults();
 
-  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 });

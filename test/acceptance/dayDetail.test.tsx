@@ -97,10 +97,8 @@ describe('the values', () => {
     // The sample birth day is 壬午, whose tenchūsatsu is 申酉. 2027-08-20 is 丁未 year, 戊申 month, 辛未 day.
     await renderDay('2027-08-20', { profile: 'birthDate' });
 
-    const labels = screen
-      .getAllByLabelText(/^This (year|month|day),/)
-      .map(({ props }) => props['aria-label']);
-    expect(labels).toEqual(['This year, Clear', 'This month, In effect', 'This day, Clear']);
+    const labels = screen.getAllByLabelText(/^(Year|Month|Day),/).map(({ props }) => props['aria-label']);
+    expect(labels).toEqual(['Year, Clear', 'Month, In effect', 'Day, Clear']);
   });
 });
 

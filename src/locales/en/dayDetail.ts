@@ -34,7 +34,7 @@ export const dayDetail: typeof ja = {
     title: 'For you',
     unknown: 'Not set',
     notInPeriod: 'Clear',
-    spans: { isYear: 'This year', isMonth: 'This month', isDay: 'This day' },
+    spans: { isYear: 'Year', isMonth: 'Month', isDay: 'Day' },
   },
   hourPillars: {
     title: 'Hour pillars',
