@@ -223,10 +223,20 @@ describe('the best days', () => {
   });
 });
 
-it.each(['Find a lucky day', 'Saved days'])('opens "%s" from the header', async (name) => {
+it('opens the lucky-day search from the header', async () => {
   await renderCalendar();
 
-  await pressControl(name);
+  await pressControl('Find a lucky day');
 
-  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  expect(await screen.findAllByLabelText(/^\w{3} \d+ \w+ 202\d, /)).not.toHaveLength(0);
+  expect(screen.getByRole('heading', { name: 'Find a lucky day' })).toBeOnTheScreen();
+  await waitForDeferredResults();
+});
+
+it('opens the saved days from the header', async () => {
+  await renderCalendar();
+
+  await pressControl('Saved days');
+
+  expect(screen.getByRole('heading', { name: 'Saved days' })).toBeOnTheScreen();
 });
