@@ -198,7 +198,7 @@ describe('the Setsubun article', () => {
 
     await pressControl('Open the Ehō Map');
 
-    expect(await screen.findByRole('button', { name: 'Choose a year, 2025' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Year, 2025' })).toBeOnTheScreen();
   });
 
   it('shows the next Setsubun’s ehō, 165°, from 2025-02-03', async () => {
