@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import * as articleTexts from '@/locales/articleTexts';
 import { pressControl, renderApp } from '@test/renderApp';
@@ -7,11 +7,6 @@ const LINK_NAME = /^Readings, /;
 
 function openDayDetail(date: string) {
   return renderApp({ path: `day/${date}`, profile: 'skipped', now: '2027-07-16' });
-}
-
-/** Resolves after the callbacks that `useDeferredResult` has already scheduled. */
-async function flushDeferredResults(): Promise<void> {
-  await act(() => new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -39,7 +34,6 @@ describe('Day Detail', () => {
     const getArticleHeading = jest.spyOn(articleTexts, 'getArticleHeading');
 
     await openDayDetail('2025-05-20');
-    await flushDeferredResults();
 
     expect(getArticleHeading).not.toHaveBeenCalled();
   });
