@@ -1,3 +1,25 @@
 import type { weather as ja } from '../ja/weather';
 
-export const weather: typeof ja = {};
+export const weather: typeof ja = {
+  title: 'Forecast',
+  rainChance: 'Rain {{pop}}%',
+  high: 'High {{value}}°',
+  low: 'Low {{value}}°',
+  loading: 'Getting the forecast…',
+  unavailable: 'Weather unavailable',
+  unavailableOffline: 'You are offline. It will update when you reconnect.',
+  unavailableOnline: 'The download failed.',
+  asOfOffline: 'Offline. Forecast as of {{time}}.',
+  asOfFailure: 'Could not update. Forecast as of {{time}}.',
+  unsaved: 'This forecast could not be stored for offline use.',
+  source: 'Source: JMA website',
+  processed: 'Data processed by Hiyori',
+  reportedAt: 'Issued {{time}}',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  rainSlots: 'Chance of rain, every six hours',
+  slotHours: '{{startHour}}–{{endHour}} h',
+  noValue: 'No forecast',
+  weekAhead: 'The week ahead',
+  station: 'Temperatures at {{name}}',
+};
