@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +14,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { showNotice } from '@/store/noticeSlice';
 import { saveDay } from '@/store/savedDaysSlice';
+import { SPACING } from '@/theme';
 
 /** Saves `day` with the note that the user types. A failed write leaves the sheet open with the text. */
 export function NoteSheet({ day, onClose }: { day: SavedDay; onClose(): void }) {
@@ -50,7 +52,17 @@ export function NoteSheet({ day, onClose }: { day: SavedDay; onClose(): void }) 
   return (
     <Sheet
       title={formatDateWithWeekday(day.date)}
-      footer={<Button label={t('common.save')} disabled={isTooLong} onPress={submitNote} />}
+      footer={
+        <View style={styles.footer}>
+          {isTooLong && (
+            <InlineMessage kind="error">
+              {t('savedDays.note.tooLong', { maxLength: MAX_NOTE_LENGTH })}
+            </InlineMessage>
+          )}
+          {hasSaveFailed && <InlineMessage kind="error">{t('notice.saveFailed')}</InlineMessage>}
+          <Button label={t('common.save')} disabled={isTooLong} onPress={submitNote} />
+        </View>
+      }
       onClose={note === day.note ? onClose : () => setIsConfirmingDiscard(true)}
     >
       <FieldGroup label={t('savedDays.note.label', { maxLength: MAX_NOTE_LENGTH })}>
@@ -61,6 +73,8 @@ export function NoteSheet({ day, onClose }: { day: SavedDay; onClose(): void }) 
           isInvalid={isTooLong}
           autoCapitalize="sentences"
           multiline
+          numberOfLines={4}
+          textAlignVertical="top"
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           onChangeText={setText}
@@ -68,13 +82,11 @@ export function NoteSheet({ day, onClose }: { day: SavedDay; onClose(): void }) 
         <AppText variant="caption" color={isTooLong ? 'error' : 'textMuted'} align="right">
           {`${noteLength} / ${MAX_NOTE_LENGTH}`}
         </AppText>
-        {isTooLong && (
-          <InlineMessage kind="error">
-            {t('savedDays.note.tooLong', { maxLength: MAX_NOTE_LENGTH })}
-          </InlineMessage>
-        )}
-        {hasSaveFailed && <InlineMessage kind="error">{t('notice.saveFailed')}</InlineMessage>}
       </FieldGroup>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.gap },
+});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldGroup } from '@/components/ui/FieldGroup';
@@ -11,6 +12,7 @@ import type { DateRange } from '@/domain/almanac';
 import { isSamePeriod, listQuickPeriods, validatePeriod, type PeriodField } from '@/domain/search';
 import { SEARCH_LIMITS, useSearchErrorMessage } from '@/hooks/useSearchErrorMessage';
 import { useToday } from '@/hooks/useToday';
+import { SPACING } from '@/theme';
 
 const FIELDS: readonly PeriodField[] = ['startDate', 'endDate'];
 
@@ -40,14 +42,16 @@ export function PeriodSheet({ period, onChange, onClose }: PeriodSheetProps) {
   };
   const revealError = () => setIsTyping(false);
 
+  // The error stands in the footer, where neither the keyboard nor scrolling can hide it.
+  const footer = (
+    <View style={styles.footer}>
+      {failure && <InlineMessage kind="error">{getErrorMessage(failure.error)}</InlineMessage>}
+      <Button label={t('search.showResults')} onPress={result.isValid ? applyAndClose : revealError} />
+    </View>
+  );
+
   return (
-    <Sheet
-      title={t('search.period.title')}
-      footer={
-        <Button label={t('search.showResults')} onPress={result.isValid ? applyAndClose : revealError} />
-      }
-      onClose={applyAndClose}
-    >
+    <Sheet title={t('search.period.title')} footer={footer} onClose={applyAndClose}>
       <ChipGroup>
         {listQuickPeriods(today).map((quickPeriod) => (
           <FilterChip
@@ -76,12 +80,13 @@ export function PeriodSheet({ period, onChange, onClose }: PeriodSheetProps) {
             }}
             onBlur={revealError}
           />
-          {failure?.field === field && (
-            <InlineMessage kind="error">{getErrorMessage(failure.error)}</InlineMessage>
-          )}
         </FieldGroup>
       ))}
       <InlineMessage kind="info">{t('search.period.limits', SEARCH_LIMITS)}</InlineMessage>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.gap },
+});

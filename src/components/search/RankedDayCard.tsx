@@ -49,7 +49,8 @@ export function RankedDayCard({ day, rank }: { day: RankedDay; rank: number }) {
       date={date}
       description={description.filter(Boolean).join(', ')}
       isMonthVisible
-      trailing={isSaved ? <Icon name="bookmark" size={18} color="accent" /> : undefined}
+      // The tags need the width that a chevron would take.
+      trailing={isSaved && <Icon name="bookmark" size={18} color="accent" />}
       onPress={() => navigation.navigate('DayDetail', { date })}
     >
       <View style={styles.heading}>
