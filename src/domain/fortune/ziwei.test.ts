@@ -93,30 +93,11 @@ it('gives only the lunar year’s transformations without a birth time', () => {
 
 describe('against iztro', () => {
   const PLACED_STARS: readonly string[] = [...MAJOR_STARS, ...AUSPICIOUS_STARS, ...MALEFIC_STARS];
-  const JAPANESE_CHARACTERS: Record<string, string> = {
-    机: '機',
-    阳: '陽',
-    贞: '貞',
-    阴: '陰',
-    贪: '貪',
-    门: '門',
-    杀: '殺',
-    军: '軍',
-    辅: '輔',
-    钺: '鉞',
-    罗: '羅',
-    铃: '鈴',
-    财: '財',
-    迁: '遷',
-    仆: '奴',
-    役: '僕',
-    德: '徳',
-    权: '権',
-    宫: '',
-  };
+  /** iztro's Japanese names keep some traditional forms. */
+  const RESPELLINGS: Record<string, string> = { 祿: '禄', 德: '徳', 權: '権', 僕役: '奴僕', 命宮: '命' };
 
-  function convertToJapanese(simplifiedChinese: string): string {
-    return simplifiedChinese.replace(/./g, (character) => JAPANESE_CHARACTERS[character] ?? character);
+  function respellName(name: string): string {
+    return name.replace(/僕役|命宮|./g, (match) => RESPELLINGS[match] ?? match);
   }
 
   function describeIztroChart({ palaces }: ReturnType<typeof astro.bySolar>) {
@@ -124,15 +105,13 @@ describe('against iztro', () => {
     return BRANCHES.map((_, branchIndex) => {
       const palace = getCyclicItem(palaces, branchIndex - 2);
       const stars = [...palace.majorStars, ...palace.minorStars].filter(({ name }) =>
-        PLACED_STARS.includes(convertToJapanese(name)),
+        PLACED_STARS.includes(respellName(name)),
       );
       return {
-        name: convertToJapanese(palace.name),
+        name: respellName(palace.name),
         pillar: palace.heavenlyStem + palace.earthlyBranch,
         isBodyPalace: palace.isBodyPalace,
-        stars: stars
-          .map(({ name, mutagen }) => convertToJapanese(mutagen ? `${name}化${mutagen}` : name))
-          .sort(),
+        stars: stars.map(({ name, mutagen }) => respellName(mutagen ? `${name}化${mutagen}` : name)).sort(),
       };
     });
   }
@@ -154,7 +133,7 @@ describe('against iztro', () => {
     );
     fc.assert(
       fc.property(epochDays, fc.integer({ min: 0, max: 11 }), (epochDay, hourIndex) => {
-        const reference = astro.bySolar(getDateOfEpochDay(epochDay), hourIndex, '女');
+        const reference = astro.bySolar(getDateOfEpochDay(epochDay), hourIndex, '女', true, 'ja-JP');
         // iztro converts through the Chinese calendar, so both sides start from the lunar date that it reports.
         const { isLeap, ...lunarDate } = reference.rawDates.lunarDate;
         const placement = placeZiweiStars({
