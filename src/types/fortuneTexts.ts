@@ -55,6 +55,7 @@ export interface InputTexts {
   formatElementCount(element: Term, count: number): string;
   formatTransformedStar(transformation: Term, star: Term): string;
   formatNameTotal(total: number, rating: string): string;
+  joinCounts(counts: string[]): string;
   joinValues(values: string[]): string;
   joinAlternatives(values: string[]): string;
 }

@@ -3,7 +3,6 @@ import {
   rateNameTotal,
   TRANSFORMATIONS,
   type BirthSigns,
-  type FortuneInputs,
   type FortuneValues,
   type MainStar,
   type MajorStar,
@@ -44,7 +43,7 @@ function createFormatters({ inputs: texts, terms, getPillarTerm }: TemplateConte
     dayPillar: formatPillar,
     hourPillar: formatPillar,
     elementCounts: (counts) =>
-      texts.joinValues(
+      texts.joinCounts(
         FIVE_ELEMENTS.map((element) => texts.formatElementCount(terms.elements[element], counts[element])),
       ),
     centerStar: formatMainStar,
@@ -88,11 +87,10 @@ function formatValue<Key extends ValueKey>(
   return formatters[key](value);
 }
 
-/** One row for each value that the writer receives, in the order of `inputs`. */
-export function getInputRows(inputs: FortuneInputs, language: Language): InputRow[] {
+/** One row for each value that the writer receives, in the order of `values`. */
+export function getInputRows(values: Partial<FortuneValues>, language: Language): InputRow[] {
   const context = createTemplateContext(language);
   const formatters = createFormatters(context);
-  const values: Partial<FortuneValues> = inputs;
   const keys = Object.keys(values).filter((key): key is ValueKey => key in formatters);
   return keys.flatMap((key) => {
     const value = values[key];

@@ -123,7 +123,9 @@ describe('the combined reading', () => {
   });
 
   it('says which chart the five elements support', () => {
-    expect(writeNature({ centerStar: '禄存', lifePalaceStars: ['七殺'] })).toContain('side with sanmeigaku');
+    expect(writeNature({ centerStar: '禄存', lifePalaceStars: ['七殺'] })).toContain(
+      'lean towards the sanmeigaku star',
+    );
   });
 
   it('is summarised by the day stem and the central star', () => {

@@ -28,13 +28,14 @@ export const combined: CombinedMeanings = {
       火: 'Part of you wants to enjoy the journey while another part wants to arrive. Give each its own hours, and they improve each other as fire tempers steel.',
       土: 'You want to keep the home fires going, and you also want to see what is out there. Go, and bring something back; that satisfies both.',
       金: 'You are quick to answer a call, yet you hate to move until you are convinced. Put the reason into your own words before you agree, and both horses pull together.',
-      水: 'One of you wants to blurt it out, and the other wants to check it first. Draft while warm and revise when cool, and your words will be both kind and true.',
+      水: 'Part of you wants to blurt it out, and part wants to check it first. Draft while warm and revise when cool, and your words will be both kind and true.',
     },
   },
   balanceSupport: {
     both: 'Your five elements bear out both stars.',
-    sanmeigaku: 'Your five elements side with sanmeigaku, so that is the face you show more often.',
-    ziwei: 'Your five elements side with zi wei dou shu, so that is the face you show more often.',
+    sanmeigaku:
+      'Your five elements lean towards the sanmeigaku star, so that is the side of you people see most.',
+    ziwei: 'Your five elements lean towards the zi wei star, so that is the side of you people see most.',
     neither: 'Your five elements add something that the stars leave out.',
   },
 };

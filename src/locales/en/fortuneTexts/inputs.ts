@@ -40,6 +40,7 @@ export const inputs: InputTexts = {
   formatElementCount: (element, count) => `${element.label} ${count}`,
   formatTransformedStar: (transformation, star) => `${transformation.label}: ${mentionTerm(star)}`,
   formatNameTotal: (total, rating) => `${total} (${rating.toLowerCase()})`,
+  joinCounts: (counts) => counts.join(', '),
   joinValues: (values) => values.join(', '),
   joinAlternatives: (values) => values.join(' or '),
 };

@@ -4,7 +4,7 @@ export const names: NameMeanings = {
   totals: {
     whole: {
       favourable: (total) =>
-        `Your whole name, which stands for the sweep of your life, has ${total} strokes, a count long held to be fortunate. Effort tends to bear fruit in the ordinary way, and the name fits you better each year.`,
+        `Your whole name, which stands for the sweep of your life, has ${total} strokes, a count long held to be fortunate. Steady effort tends to bear fruit, and the name fits you better each year.`,
       mixed: (total) =>
         `Your whole name, which stands for the sweep of your life, has ${total} strokes, a count that knows both fair winds and headwinds. The choices you make as the weather turns become your own story.`,
       care: (total) =>

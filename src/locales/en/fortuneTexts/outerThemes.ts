@@ -51,7 +51,7 @@ export const play: ThemeTexts = {
   relationships: [
     'Every shared laugh brings you a step closer. Offer up one of your recent small disasters.',
     'Talk freely about what you love. Enthusiasm is your best look.',
-    'Someone younger has something to show you. Get down to their level and be amazed.',
+    'Someone younger has something to show you. Try seeing it through their eyes.',
     'A casual invitation beats a grand plan. “Are you free tonight?” is all it takes.',
   ],
 };
@@ -127,7 +127,7 @@ export const duty: ThemeTexts = {
     'Keep a record of what you have achieved, without modesty. It adds up to more than you thought.',
   ],
   money: [
-    'For things that must last, look at the making. Fewer and better is the mood of the day.',
+    'If it has to last, look at how it is made. Fewer and better is the mood of the day.',
     'Lay this month’s plans beside this month’s costs. A clear view settles most dithering.',
     'Get a card or a thank-you gift ready. Being on time matters more than being lavish.',
     'Settle up for that shared lunch. Tidiness in small sums earns a good name.',

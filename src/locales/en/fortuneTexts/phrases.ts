@@ -17,7 +17,7 @@ function mentionTerms(terms: Term[]): string {
 export const phrases: FortunePhrases = {
   joinSentences: (sentences) => sentences.join(' '),
   introduceDayStem: (stem, image) =>
-    `You were born on a day of ${mentionTerm(stem)}, whose image is ${image}.`,
+    `You were born under ${mentionTerm(stem)}, which tradition likens to ${image}.`,
   describeOuterPillars: (year, month) =>
     year.trait === month.trait
       ? `Your year pillar, ${mentionTerm(year.pillar)}, stands for your roots, and your month pillar, ${mentionTerm(month.pillar)}, for your working life. Both speak of ${year.trait}.`
@@ -42,7 +42,7 @@ export const phrases: FortunePhrases = {
   describeBodyPalace: (palace, topic) =>
     `Your Body palace, which shapes the second half of life, falls in ${mentionTerm(palace)}, so ${topic} will matter more with the years.`,
   missingPalaces:
-    'The twelve palaces of zi wei dou shu depend on the hour of birth, so this reading draws on the four transformations of your birth year.',
+    'The twelve palaces of zi wei dou shu depend on the hour of birth, so this reading turns to the four transformations, which need only the year.',
   introduceSign: (body, sign) =>
     body === 'sun'
       ? `When you were born the Sun, which shows what you live for, was in ${sign.label}.`
@@ -51,7 +51,7 @@ export const phrases: FortunePhrases = {
     `On the day you were born, the ${BODIES[body]} moved from ${before.label} into ${after.label}. Only your birth time can say which is yours, so here are both.`,
   introduceSignCandidate: (sign) => `Suppose it was ${sign.label}.`,
   introduceLifePath: (lifePathNumber) => `Your life path number is ${lifePathNumber}.`,
-  introducePersonalYear: (personalYear) => `For you, this is year ${personalYear} of nine.`,
+  introducePersonalYear: (personalYear) => `This is year ${personalYear} of your nine-year cycle.`,
   introduceNameElements: (elements) =>
     `From top to bottom, the elements of your name are ${joinNouns(elements.map(({ label }) => label))}.`,
   compareStars: (relation, sanmeigaku, ziwei) => {
@@ -64,13 +64,13 @@ export const phrases: FortunePhrases = {
       : `Here the two charts pull apart. ${contrast}`;
   },
   describeMissingInstinct: (element, instinct) =>
-    `Your stars speak of ${instinct}, yet its element, ${element.label}, is missing from the count. Expect this side of you to open with experience.`,
+    `Your stars speak of ${instinct}, yet its element, ${element.label}, is missing from your pillars. Expect this side of you to open with experience.`,
   summarizeNature: (stem, image, centerStar, gift) =>
     `You are ${mentionTerm(stem)}, like ${image}. Your central star, ${mentionTerm(centerStar)}, gives you a talent for ${gift}.`,
   introduceStarDay: (pillar, star, theme) =>
     `Today’s pillar, ${mentionTerm(pillar)}, brings you ${mentionTerm(star)} and a day for ${theme}.`,
   introduceNameDay: (pillar, theme) =>
-    `Set beside your Person total, today’s pillar, ${mentionTerm(pillar)}, makes this a day for ${theme}.`,
+    `Today’s pillar, ${mentionTerm(pillar)}, meets your Person total and makes this a day for ${theme}.`,
   introducePalaceDay: (pillar, palace, theme) =>
     `Today’s pillar, ${mentionTerm(pillar)}, lights up your ${palace.label} palace and makes this a day for ${theme}.`,
   introduceTransformationDay: (pillar, star, theme) =>

@@ -40,7 +40,7 @@ export const pillars: PillarMeanings = {
     },
     庚: {
       image: 'steel made stronger by forging',
-      trait: 'bold decisiveness',
+      trait: 'decisiveness',
       nature:
         'You step forward while others are still weighing things up, and a hard problem wakes you up. Your straight dealing lends people courage. Add a word of thanks to your sharpest remarks and you will never lack allies.',
     },

@@ -38,6 +38,7 @@ export const inputs: InputTexts = {
   formatElementCount: (element, count) => `${element.label}${count}`,
   formatTransformedStar: (transformation, star) => `${star.ruby}${transformation.ruby}`,
   formatNameTotal: (total, rating) => `${total}画（${rating}）`,
-  joinValues: (values) => values.join(' '),
+  joinCounts: (counts) => counts.join(' '),
+  joinValues: (values) => values.join('・'),
   joinAlternatives: (values) => values.join('または'),
 };

@@ -18,10 +18,10 @@ export const phrases: FortunePhrases = {
   missingHourPillar: '生まれた時刻がわかると、晩年を表す{時柱|じちゅう}も読めます。',
   introduceCenterStar: (star) => `{算命学|さんめいがく}で本質を表す中心の星は、${star.ruby}。`,
   describeDirections: (people, star, gift, sentenceIndex) => {
-    const company = joinNouns(people);
+    const company = people.join(people.length > 2 ? '、' : 'や');
     if (sentenceIndex === 0) return `${company}の前では、${star.ruby}の「${gift}」が表に出ます。`;
     if (sentenceIndex === 1) return `${company}が頼りにするのは、${star.ruby}の「${gift}」。`;
-    if (sentenceIndex === 2) return `${company}とのあいだでは${star.ruby}が働き、「${gift}」が生きてきます。`;
+    if (sentenceIndex === 2) return `${company}といるときは${star.ruby}が働き、「${gift}」が生きてきます。`;
     return `そして${company}には、${star.ruby}の「${gift}」を見せるでしょう。`;
   },
   introduceLifeStages: (stages, star) => `${joinNouns(stages)}の星は${star.ruby}。`,
@@ -39,11 +39,11 @@ export const phrases: FortunePhrases = {
       : `素顔の心を表す月は、あなたが生まれたとき${sign.ruby}にありました。`,
   introduceSignChange: (body, before, after) =>
     `あなたが生まれた日に、${BODIES[body]}は${before.ruby}から${after.ruby}へ移りました。どちらになるかは生まれた時刻で決まるので、両方をご紹介します。`,
-  introduceSignCandidate: (sign) => `${sign.ruby}の場合。`,
+  introduceSignCandidate: (sign) => `${sign.ruby}なら、`,
   introduceLifePath: (lifePathNumber) => `あなたのライフパスナンバーは${lifePathNumber}。`,
   introducePersonalYear: (personalYear) => `今年は、あなたにとって「${personalYear}」の年。`,
   introduceNameElements: (elements) =>
-    `名前全体の釣り合いを見る{三才|さんさい}は、${elements.map(({ ruby }) => ruby).join('・')}。`,
+    `名前全体の釣り合いを表す{三才|さんさい}は、${elements.map(({ ruby }) => ruby).join('・')}。`,
   compareStars: (relation, sanmeigaku, ziwei) => {
     if (relation === 'equal') {
       return `ふたつの占いは、ここで一致します。${sanmeigaku.star.ruby}も${ziwei.star.ruby}も、「${ziwei.instinct}」を大切にする星です。`;
@@ -54,7 +54,7 @@ export const phrases: FortunePhrases = {
       : `ふたつの占いは、ここで引っ張り合います。${contrast}`;
   },
   describeMissingInstinct: (element, instinct) =>
-    `星が求める「${instinct}」は${element.ruby}の働きですが、その気は配分の中にありません。生まれつきの癖というより、経験を重ねて花開く才能なのでしょう。`,
+    `星が求める「${instinct}」は${element.ruby}の働きですが、あなたの五行には見当たりません。生まれつきの癖というより、経験を重ねて花開く才能なのでしょう。`,
   summarizeNature: (stem, image, centerStar, gift) =>
     `${image}のような${stem.ruby}の人。中心の${centerStar.ruby}は、${gift}です。`,
   introduceStarDay: (pillar, star, theme) =>
