@@ -10,6 +10,8 @@ export const GENERATION_TIMEOUT_MS = 30_000;
 export interface GenerationOptions {
   now: Date;
   signal: AbortSignal;
+  /** Called once the writer is found to be available, before the wait for it. */
+  onWriteStart?(): void;
 }
 
 const mutexesByWriter = new WeakMap<FortuneWriter, Mutex>();
@@ -24,10 +26,11 @@ function getMutex(writer: FortuneWriter): Mutex {
 async function writeInTurn(
   writer: FortuneWriter,
   { inputs, language }: ReadingRequest,
-  signal: AbortSignal,
+  { signal, onWriteStart }: GenerationOptions,
 ): Promise<FortuneText | null> {
   try {
     if (!writer.isAvailable()) return null;
+    onWriteStart?.();
     return await getMutex(writer).runExclusive(() =>
       signal.aborted ? null : writer.write(inputs, { language, signal }),
     );
@@ -41,8 +44,9 @@ async function writeInTurn(
 async function writeWithTimeout(
   writer: FortuneWriter,
   request: ReadingRequest,
-  signal: AbortSignal,
+  options: GenerationOptions,
 ): Promise<FortuneText | null> {
+  const { signal } = options;
   const controller = new AbortController();
   const abort = () => controller.abort();
   const aborted = new Promise<null>((resolve) =>
@@ -51,7 +55,8 @@ async function writeWithTimeout(
   const timer = setTimeout(abort, GENERATION_TIMEOUT_MS);
   signal.addEventListener('abort', abort);
   try {
-    return await Promise.race([writeInTurn(writer, request, controller.signal), aborted]);
+    const text = writeInTurn(writer, request, { ...options, signal: controller.signal });
+    return await Promise.race([text, aborted]);
   } finally {
     clearTimeout(timer);
     signal.removeEventListener('abort', abort);
@@ -66,9 +71,10 @@ async function writeWithTimeout(
 export async function generateReading(
   writer: FortuneWriter,
   request: ReadingRequest,
-  { now, signal }: GenerationOptions,
+  options: GenerationOptions,
 ): Promise<FortuneReading | null> {
-  const text = signal.aborted ? null : await writeWithTimeout(writer, request, signal);
+  const { now, signal } = options;
+  const text = signal.aborted ? null : await writeWithTimeout(writer, request, options);
   if (signal.aborted) return null;
 
   const templateReading = createTemplateReading(request, now);

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { getBranchElement, getStemElement, type FourPillars } from '@/domain/fortune';
+import { getBranch, getStem, type Pillar } from '@/domain/sexagenary';
+import { useAlmanacTerms } from '@/hooks/useAlmanacTerms';
+import { useFortuneColors } from '@/hooks/useFortuneColors';
+import { useFortuneTexts } from '@/hooks/useFortuneTexts';
+
+import { CHART_MAX_SCALE, ChartCell, gridStyles } from './ChartCell';
+
+const PILLAR_KEYS = ['year', 'month', 'day', 'hour'] as const;
+
+/** The day stem stands for the person, and is emphasised. */
+function PillarCells({ pillar, isDayPillar }: { pillar: Pillar; isDayPillar: boolean }) {
+  const { stems, branches } = useAlmanacTerms();
+  const { elements } = useFortuneTexts().terms;
+  const stem = getStem(pillar);
+  const branch = getBranch(pillar);
+  return (
+    <>
+      <ChartCell
+        value={stems[stem].ruby}
+        caption={elements[getStemElement(stem)].label}
+        variant="headline"
+        emphasis={isDayPillar ? 'strong' : 'normal'}
+      />
+      <ChartCell
+        value={branches[branch].ruby}
+        caption={elements[getBranchElement(branch)].label}
+        variant="headline"
+      />
+    </>
+  );
+}
+
+export function PillarColumns({ pillars }: { pillars: FourPillars }) {
+  const { t } = useTranslation();
+  const colors = useFortuneColors();
+  return (
+    <View style={gridStyles.row}>
+      {PILLAR_KEYS.map((key) => {
+        const pillar = pillars[key];
+        return (
+          <View key={key} style={[gridStyles.equalShare, gridStyles.column, styles.column]}>
+            <AppText variant="caption" color="textMuted" align="center" maxScale={CHART_MAX_SCALE}>
+              {t(`fortune.chart.pillars.${key}`)}
+            </AppText>
+            {pillar === null ? (
+              <ChartCell
+                value="?"
+                caption={t('fortune.chart.unknownHour')}
+                variant="title"
+                emphasis="faint"
+                style={[styles.unknownPillar, { borderColor: colors.fortune }]}
+              />
+            ) : (
+              <PillarCells pillar={pillar} isDayPillar={key === 'day'} />
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { height: 196 },
+  unknownPillar: { borderWidth: 1, borderStyle: 'dashed' },
+});
