@@ -3,9 +3,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { parseRuby, stripRuby, type RubySegment } from '@/locales/ruby';
-import { TEXT_VARIANTS, type Color, type TextVariant } from '@/theme';
+import type { Color, TextVariant } from '@/theme';
 
 import { AppText, useFontStyle } from './AppText';
+import { getReadingMaxScale, getSegmentLayout, type TextAlign } from './rubyLayout';
 import { splitIntoUnbreakableRuns } from './splitIntoUnbreakableRuns';
 
 interface RubyTextProps {
@@ -14,7 +15,8 @@ interface RubyTextProps {
   variant?: TextVariant;
   color?: Color;
   readingColor?: Color;
-  align?: 'left' | 'center' | 'right';
+  /** `left` or `right` also sets a wide reading at that edge flush with its base text. */
+  align?: TextAlign;
   maxScale?: number;
   role?: 'heading';
   /** Gives text without readings the same line pitch, for consecutive paragraphs. */
@@ -22,12 +24,7 @@ interface RubyTextProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const JUSTIFY_CONTENT = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
-const LATIN_WIDTH_EM = 0.56;
-/** The widest reading that fits a card's row on a 320-point screen. */
-const MAX_READING_WIDTH = 210;
-/** How far the base text's line box reaches above its glyphs, as a fraction of the leading. */
-const LEADING_ABOVE = 0.5;
+const FLEX_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 /**
  * Text with readings above it. A reading takes no part in the baseline, so `alignItems: 'baseline'`
@@ -38,20 +35,20 @@ export const RubyText = memo(function RubyText({
   variant = 'body',
   color,
   readingColor = 'textMuted',
-  align = 'left',
+  align,
   maxScale,
   role,
   hasUniformLinePitch,
   style,
 }: RubyTextProps) {
   const { isFuriganaVisible } = useTheme();
-  const baseFont = useFontStyle(variant, maxScale);
   const segments = parseRuby(markup);
-  const readingMaxScale = getReadingMaxScale(segments, maxScale);
-  const readingFont = useFontStyle('furigana', readingMaxScale);
   const plainText = stripRuby(markup);
+  const readingMaxScale = getReadingMaxScale(segments, maxScale);
+  const baseFont = useFontStyle(variant, maxScale);
+  const readingFont = useFontStyle('furigana', readingMaxScale);
   const textProps = { variant, color, maxScale };
-  const leadingAbove = (baseFont.lineHeight - baseFont.fontSize) * LEADING_ABOVE;
+  const leadingAbove = (baseFont.lineHeight - baseFont.fontSize) / 2;
   const paddingTop = Math.max(0, readingFont.lineHeight - leadingAbove);
 
   if (!isFuriganaVisible || plainText === markup) {
@@ -65,46 +62,34 @@ export const RubyText = memo(function RubyText({
     );
   }
 
+  // A screen reader gets a single term as it is drawn, and longer text as one transparent copy.
   const isSingleSegment = segments.length === 1;
+  const context = { segments, align, baseFontSize: baseFont.fontSize, readingFontSize: readingFont.fontSize };
 
   const renderSegment = (segment: RubySegment, key: number) => {
-    const { text, reading } = segment;
-    // A trailing space is not measured on every platform.
-    const visibleText = text.replace(/ $/, '\u00A0');
-    if (reading === null) {
+    if (segment.reading === null) {
       return (
         <AppText key={key} {...textProps} style={{ paddingTop }}>
-          {visibleText}
+          {/* A trailing space is not measured on every platform. */}
+          {segment.text.replace(/ $/, '\u00A0')}
         </AppText>
       );
     }
-    const readingWidth = getWidthEm(reading) * readingFont.fontSize;
-    // As in print, a long reading overhangs a neighbour that has none, by up to half a kana.
-    const excessWidth = Math.max(0, readingWidth - text.length * baseFont.fontSize);
-    const overhang = Math.min(excessWidth, readingFont.fontSize) / 2;
-    const getMargin = (offset: number) =>
-      segments[segments.indexOf(segment) + offset]?.reading === null ? -overhang : 0;
-    const layout = {
-      paddingTop,
-      minWidth: readingWidth,
-      marginLeft: getMargin(-1),
-      marginRight: getMargin(1),
-    };
+    const { align: segmentAlign, ...layout } = getSegmentLayout(segment, context);
     return (
-      <View key={key} style={[styles.segment, layout]}>
+      <View key={key} style={[layout, { paddingTop, alignItems: FLEX_ALIGNMENTS[segmentAlign] }]}>
         <AppText {...textProps} role={isSingleSegment ? role : undefined}>
-          {visibleText}
+          {segment.text}
         </AppText>
         <AppText
           aria-hidden
           variant="furigana"
           color={readingColor}
           maxScale={readingMaxScale}
-          align="center"
-          numberOfLines={1}
-          style={styles.reading}
+          align={segmentAlign}
+          style={[styles.reading, segmentAlign !== 'center' && { [segmentAlign]: 0 }]}
         >
-          {reading}
+          {segment.reading}
         </AppText>
       </View>
     );
@@ -112,10 +97,13 @@ export const RubyText = memo(function RubyText({
 
   return (
     <View style={[styles.shrinkable, style]}>
-      <View aria-hidden={!isSingleSegment} style={[styles.lines, { justifyContent: JUSTIFY_CONTENT[align] }]}>
+      <View
+        aria-hidden={!isSingleSegment}
+        style={[styles.lines, { justifyContent: FLEX_ALIGNMENTS[align ?? 'left'] }]}
+      >
         {splitIntoUnbreakableRuns(segments).map((run, index) =>
           run.length === 1 ? (
-            run.map((segment) => renderSegment(segment, index))[0]
+            run.map((segment) => renderSegment(segment, index))
           ) : (
             <View key={index} style={styles.run}>
               {run.map(renderSegment)}
@@ -132,23 +120,11 @@ export const RubyText = memo(function RubyText({
   );
 });
 
-function getReadingMaxScale(
-  segments: RubySegment[],
-  maxScale: number = TEXT_VARIANTS.furigana.maxScale,
-): number {
-  const longestWidthEm = Math.max(0, ...segments.map(({ reading }) => getWidthEm(reading ?? '')));
-  return Math.min(maxScale, MAX_READING_WIDTH / (longestWidthEm * TEXT_VARIANTS.furigana.fontSize));
-}
-
-function getWidthEm(reading: string): number {
-  return reading.length * (/[ぁ-ヿ]/.test(reading) ? 1 : LATIN_WIDTH_EM);
-}
-
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   lines: { flexDirection: 'row', flexWrap: 'wrap' },
   run: { flexDirection: 'row' },
-  segment: { alignItems: 'center' },
-  reading: { position: 'absolute', top: 0, left: -8, right: -8, maxWidth: 999 },
+  // Wider than the segment, because the width of a reading is only estimated.
+  reading: { position: 'absolute', top: 0, left: -16, right: -16 },
   screenReaderText: { position: 'absolute', inset: 0, overflow: 'hidden', color: 'transparent' },
 });

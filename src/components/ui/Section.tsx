@@ -14,7 +14,7 @@ interface SectionProps {
 export function Section({ title, children }: SectionProps) {
   return (
     <View style={styles.section}>
-      <RubyText variant="captionBold" color="textMuted" role="heading">
+      <RubyText variant="captionBold" color="textMuted" align="left" role="heading">
         {title}
       </RubyText>
       {children}

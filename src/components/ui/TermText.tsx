@@ -17,7 +17,7 @@ interface TermTextProps {
 export function TermText({ term, variant = 'term', color, align = 'left' }: TermTextProps) {
   return (
     <View style={[styles.row, align === 'right' && styles.right]}>
-      <RubyText variant={variant} color={color}>
+      <RubyText variant={variant} color={color} align={align}>
         {term.ruby}
       </RubyText>
       {term.gloss !== undefined && (
