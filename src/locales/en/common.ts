@@ -19,7 +19,15 @@ export const common: typeof ja = {
     next: 'Next year',
     range: 'Enter a year from {{minYear}} to {{maxYear}}.',
   },
+  countdown: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    yesterday: 'Yesterday',
+    future: 'In {{dayCount}} days',
+    past: '{{dayCount}} days ago',
+  },
   discard: {
+    keepEditing: 'Keep editing',
     title: 'Discard what you typed?',
     message: 'It has not been saved yet.',
     confirm: 'Discard',

@@ -17,7 +17,15 @@ export const common = {
     next: '次の年',
     range: '{{minYear}}年から{{maxYear}}年までの西暦を入力してください。',
   },
+  countdown: {
+    today: '今日',
+    tomorrow: '明日',
+    yesterday: '昨日',
+    future: 'あと{{dayCount}}日',
+    past: '{{dayCount}}日前',
+  },
   discard: {
+    keepEditing: '入力に戻る',
     title: '入力した内容を破棄しますか？',
     message: '入力した内容は、まだ保存されていません。',
     confirm: '破棄する',
