@@ -1,12 +1,13 @@
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import subsetFont from 'subset-font';
 
 import { FONTS } from '@/theme';
 
+import { readAppCharacters } from './readAppCharacters';
+
 const OUTPUT_DIRECTORY = 'assets/fonts';
-const NAME_DATA_PATHS = ['assets/data/municipalities.json', 'scripts/data/places.tsv'];
 const SOURCE_FONTS = {
   [FONTS.sans]: '@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf',
   [FONTS.sansBold]: '@expo-google-fonts/noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf',
@@ -28,15 +29,8 @@ function getLatinCharacters(): string {
   return String.fromCodePoint(...createRange(0x20, 0x7e), ...createRange(0xa0, 0xff)) + 'ĀāĒēĪīŌōŪū';
 }
 
-async function readAppCharacters(): Promise<string> {
-  const sourcePaths = (await readdir('src', { recursive: true })).filter((name) => /\.tsx?$/.test(name));
-  const filePaths = [...sourcePaths.map((name) => path.join('src', name)), ...NAME_DATA_PATHS];
-  const texts = await Promise.all(filePaths.map((filePath) => readFile(filePath, 'utf8')));
-  return [...new Set(texts.join(''))].join('');
-}
-
 async function generateFonts(): Promise<void> {
-  const characters = getJisCharacters() + getLatinCharacters() + (await readAppCharacters());
+  const characters = getJisCharacters() + getLatinCharacters() + readAppCharacters().join('');
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const [family, sourcePath] of Object.entries(SOURCE_FONTS)) {
     const font = await subsetFont(await readFile(require.resolve(sourcePath)), characters, {
