@@ -88,6 +88,9 @@ export const SEASON_PALETTES = {
   winter: { ground: '#1B2826', pattern: '#A9C6BD', text: '#F6F1E7' },
 } satisfies Record<string, Record<string, HexColor>>;
 
+/** For text. Android treats `transparent`, the integer 0, as no colour and draws black. */
+export const INVISIBLE_COLOR: HexColor = '#FFFFFF00';
+
 /** One family per weight, because Android does not select a custom font by `fontWeight`. */
 export const FONTS = {
   sans: 'NotoSansJP-Regular',

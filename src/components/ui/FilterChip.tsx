@@ -56,12 +56,12 @@ export function ChipGroup({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   target: { minHeight: SIZES.touchTarget, maxWidth: '100%', paddingVertical: 4, borderRadius: RADII.pill },
   pill: {
     minHeight: 36,
     minWidth: SIZES.touchTarget,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     borderRadius: RADII.pill,
     flexDirection: 'row',
     alignItems: 'center',

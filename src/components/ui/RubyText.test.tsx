@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { processColor, StyleSheet } from 'react-native';
 
 import { renderComponent } from '@test/renderComponent';
 
@@ -10,6 +11,14 @@ it('gives a screen reader the paragraph as one string, without its readings', ()
   renderComponent(<RubyText>{MARKUP}</RubyText>);
 
   expect(screen.getAllByText(/./).map(({ props }) => props.children)).toEqual(['土用の丑の日です。']);
+});
+
+it('gives that string a colour other than 0, which Android would draw black', () => {
+  renderComponent(<RubyText>{MARKUP}</RubyText>);
+
+  const { color } = StyleSheet.flatten(screen.getByText('土用の丑の日です。').props.style);
+
+  expect(processColor(color)).toBe(0x00ffffff);
 });
 
 it('shows the readings', () => {

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { parseRuby, stripRuby, type RubySegment } from '@/locales/ruby';
-import type { Color, TextVariant } from '@/theme';
+import { INVISIBLE_COLOR, type Color, type TextVariant } from '@/theme';
 
 import { AppText, useFontStyle } from './AppText';
 import { getReadingMaxScale, getSegmentLayout, type TextAlign } from './rubyLayout';
@@ -49,10 +49,10 @@ export const RubyText = memo(function RubyText({
   const readingFont = useFontStyle('furigana', readingMaxScale);
   const textProps = { variant, color, maxScale };
   const leadingAbove = (baseFont.lineHeight - baseFont.fontSize) / 2;
-  const paddingTop = Math.max(0, readingFont.lineHeight - leadingAbove);
+  const readingHeight = Math.max(0, readingFont.lineHeight - leadingAbove);
 
   if (!isFuriganaVisible || plainText === markup) {
-    const lineHeight = baseFont.lineHeight + (hasUniformLinePitch && isFuriganaVisible ? paddingTop : 0);
+    const lineHeight = baseFont.lineHeight + (hasUniformLinePitch && isFuriganaVisible ? readingHeight : 0);
     return (
       <View style={[styles.shrinkable, style]}>
         <AppText {...textProps} align={align} role={role} style={{ lineHeight }}>
@@ -68,8 +68,9 @@ export const RubyText = memo(function RubyText({
 
   const renderSegment = (segment: RubySegment, key: number) => {
     if (segment.reading === null) {
+      // A margin, because a native text's baseline ignores its own padding.
       return (
-        <AppText key={key} {...textProps} style={{ paddingTop }}>
+        <AppText key={key} {...textProps} style={{ marginTop: readingHeight }}>
           {/* A trailing space is not measured on every platform. */}
           {segment.text.replace(/ $/, '\u00A0')}
         </AppText>
@@ -77,7 +78,10 @@ export const RubyText = memo(function RubyText({
     }
     const { align: segmentAlign, ...layout } = getSegmentLayout(segment, context);
     return (
-      <View key={key} style={[layout, { paddingTop, alignItems: FLEX_ALIGNMENTS[segmentAlign] }]}>
+      <View
+        key={key}
+        style={[layout, { paddingTop: readingHeight, alignItems: FLEX_ALIGNMENTS[segmentAlign] }]}
+      >
         <AppText {...textProps} role={isSingleSegment ? role : undefined}>
           {segment.text}
         </AppText>
@@ -126,5 +130,5 @@ const styles = StyleSheet.create({
   run: { flexDirection: 'row' },
   // Wider than the segment, because the width of a reading is only estimated.
   reading: { position: 'absolute', top: 0, left: -16, right: -16 },
-  screenReaderText: { position: 'absolute', inset: 0, overflow: 'hidden', color: 'transparent' },
+  screenReaderText: { position: 'absolute', inset: 0, overflow: 'hidden', color: INVISIBLE_COLOR },
 });
