@@ -26,6 +26,11 @@ export function useAppStore(services: Services) {
 
   useEffect(retry, [retry]);
 
+  // Android can remount the app in a running process, and an open connection would block a later clearing.
+  useEffect(() => {
+    if (result?.status === 'ready') return () => void result.close();
+  }, [result]);
+
   return { result, retry, clearAllData };
 }
 

@@ -77,3 +77,13 @@ it('shows the screen again on a retry after a render error', async () => {
   expect(await screen.findByText('Version 1.0.0')).toBeOnTheScreen();
   consoleError.mockRestore();
 });
+
+it('clears all data after the app was remounted in a running process', async () => {
+  const app = await renderApp({ profile: 'full' });
+  await app.relaunchApp('settings');
+
+  await pressControl('Clear all data');
+  await pressControl('Clear everything');
+
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+});
