@@ -94,6 +94,7 @@ function MapDrawing({
       {markers.map((marker) => (
         <Pressable
           key={marker.id}
+          testID="map-marker"
           role="button"
           aria-label={marker.label}
           tabIndex={-1}
@@ -104,7 +105,7 @@ function MapDrawing({
         </Pressable>
       ))}
       {origin && (
-        <View style={[getMarkerStyle(origin), styles.origin]}>
+        <View testID="map-origin" style={[getMarkerStyle(origin), styles.origin]}>
           <MarkerDot isLarge color={colors.text} outlineColor={colors.background} />
         </View>
       )}

@@ -26,7 +26,14 @@ export const states: ScreenState[] = [
       await pressButton(page, new RegExp(`${t('map.results.expand')}$`));
     },
   },
-  { name: 'eho-place', ...EHO_MAP, prepare: (page) => pressButton(page, /^東京大神宮,/) },
+  {
+    name: 'eho-place',
+    ...EHO_MAP,
+    async prepare(page, t) {
+      await declineHomePoint(page, t);
+      await page.getByRole('button', { name: /°$/ }).first().click();
+    },
+  },
   { name: 'eho-year', ...EHO_MAP, prepare: (page) => pressButton(page, /, 2027年?$/) },
   { name: 'eho-origin', ...EHO_MAP, prepare: openOriginSheet },
   {

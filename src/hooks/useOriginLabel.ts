@@ -13,14 +13,15 @@ import { useFormats } from './useFormats';
 /** A point further than this from every municipality's centre is named by its coordinates. */
 const MAX_NEARBY_DISTANCE_KM = 25;
 
-export function useOriginLabel(origin: Origin): string {
+export function useOriginLabel(origin: Origin | null): string {
   const { t } = useTranslation();
   const { formatMunicipality, formatMunicipalityWithPrefecture } = useFormats();
   const home = useAppSelector(selectHome);
 
   return useMemo(() => {
+    if (!origin) return t('map.location.notChosen');
     if (origin.kind === 'home') {
-      if (!home) return t('map.location.home');
+      if (!home) return t('map.location.homeNotSet');
       const key = home.exactPoint ? 'map.location.homeAtPoint' : 'map.location.homeAtCenter';
       return t(key, { municipality: formatMunicipality(home.municipality) });
     }

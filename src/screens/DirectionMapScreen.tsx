@@ -1,8 +1,90 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DirectionControls } from '@/components/directions/DirectionControls';
+import { DirectionSheet } from '@/components/directions/DirectionSheet';
+import { PresetSheet } from '@/components/directions/PresetSheet';
+import { useStyledSectors } from '@/components/directions/useStyledSectors';
+import { SectorSearch } from '@/components/map/SectorSearch';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import {
+  formatOriginParameter,
+  getOriginCoordinates,
+  HOME_ORIGIN,
+  type DirectionOverlay,
+  type Origin,
+} from '@/domain/direction';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { useDefaultedState } from '@/hooks/useDefaultedState';
+import { useDirectionSelection } from '@/hooks/useDirectionSelection';
+import { selectHome } from '@/store/profileSlice';
+import { selectSettings } from '@/store/settingsSlice';
+import type { DrawerRouteProps } from '@/types/routes';
 
-export function DirectionMapScreen() {
+export function DirectionMapScreen({ navigation }: DrawerRouteProps<'DirectionMap'>) {
   const { t } = useTranslation();
-  return <Screen header={{ title: t('drawer.DirectionMap'), leading: 'menu' }}>{null}</Screen>;
+  const home = useAppSelector(selectHome);
+  const [origin, setOrigin] = useState<Origin>(HOME_ORIGIN);
+  const [radiusKm, setRadiusKm] = useDefaultedState(useAppSelector(selectSettings).defaultRadiusKm);
+  const [openSheet, setOpenSheet] = useState<'directions' | 'presets' | null>(null);
+  const selection = useDirectionSelection();
+  const { system, directionIndexes } = selection;
+  const sectors = useStyledSectors(system, directionIndexes);
+  const canSavePreset = sectors.length > 0 && getOriginCoordinates(origin, home) !== null;
+
+  const chooseDirections = () => setOpenSheet('directions');
+  const closeSheet = () => setOpenSheet(null);
+  const openOverlay = (overlay: DirectionOverlay) => {
+    setOrigin(overlay.origin);
+    setRadiusKm(overlay.radiusKm);
+    selection.restoreOverlay(overlay);
+    closeSheet();
+  };
+
+  const presetsButton = (
+    <IconButton
+      icon="bookmark-outline"
+      label={t('map.presets.title')}
+      onPress={() => setOpenSheet('presets')}
+    />
+  );
+
+  return (
+    <Screen header={{ title: t('drawer.DirectionMap'), leading: 'menu', actions: presetsButton }}>
+      <SectorSearch
+        origin={origin}
+        radiusKm={radiusKm}
+        sectors={sectors}
+        header={
+          <DirectionControls
+            selection={selection}
+            onChooseDirections={chooseDirections}
+            onCheckDestination={() =>
+              navigation.navigate('Destination', { origin: formatOriginParameter(origin) })
+            }
+          />
+        }
+        noDirectionStatus={
+          <StatusMessage icon="compass-outline" message={t('map.directions.none')}>
+            <Button isCompact label={t('map.directions.choose')} onPress={chooseDirections} />
+          </StatusMessage>
+        }
+        onOriginChange={setOrigin}
+        onRadiusChange={setRadiusKm}
+      />
+      {openSheet === 'directions' && (
+        <DirectionSheet selection={selection} sectors={sectors} onClose={closeSheet} />
+      )}
+      {openSheet === 'presets' && (
+        <PresetSheet
+          currentOverlay={canSavePreset ? { origin, system, directionIndexes, radiusKm } : null}
+          onOpen={openOverlay}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -55,7 +55,7 @@ export function MapWithResults({ origin, coordinates, radiusKm, sectors, ...prop
   const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
   const hasMap = useMapView().MapView !== null;
-  const layout = useSheetLayout();
+  const layout = useSheetLayout(hasMap);
   const [categories, setCategories] = useState<readonly PlaceCategory[]>(PLACE_CATEGORIES);
   const [openResult, setOpenResult] = useState<SectorResult>();
   const search = usePlaceSearch(coordinates, radiusKm, categories, sectors);

@@ -1,6 +1,6 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ import { RADII, SPACING } from '@/theme';
 import { PlaceRow } from './PlaceRow';
 import { ResultSheetBar } from './ResultSheetBar';
 import type { GetResultAppearance } from './types';
-import { SHEET_BAR_HEIGHT, type SheetLayout } from './useSheetLayout';
+import { SHEET_BAR_HEIGHT, SNAP_INDEXES, type SheetLayout } from './useSheetLayout';
 
 /** A drag moves the sheet only if it starts vertically, which leaves the radius slider usable. */
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
@@ -38,6 +38,12 @@ export function ResultSheet({ layout, search, markerCount, status, children, ...
   const safeArea = useSafeAreaInsets();
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const results = search.status === 'success' ? search.results : [];
+  const sheetRef = useRef<BottomSheet>(null);
+
+  // The `index` prop is only the initial position: a change of it writes a shared value during render.
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(layout.snapIndex);
+  }, [layout.snapIndex]);
 
   const footer = (
     <View style={[styles.footer, { paddingBottom: safeArea.bottom + SPACING.gutter }]}>
@@ -50,7 +56,8 @@ export function ResultSheet({ layout, search, markerCount, status, children, ...
 
   return (
     <BottomSheet
-      index={layout.snapIndex}
+      ref={sheetRef}
+      index={SNAP_INDEXES.half}
       snapPoints={layout.snapPoints}
       enableDynamicSizing={false}
       enableOverDrag={false}

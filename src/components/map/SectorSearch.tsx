@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/ui/Card';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { getOriginCoordinates } from '@/domain/direction';
 import { useAppSelector } from '@/hooks/storeHooks';
@@ -22,6 +23,7 @@ export function SectorSearch(props: SectorSearchProps) {
         <MapWithResults {...props} coordinates={coordinates} onOpenLocationSheet={setLocationStep} />
       ) : (
         <ScrollContent>
+          {props.renderSummary && <Card>{props.renderSummary({ isWide: true })}</Card>}
           <NoHomeStatus onChooseCity={() => setLocationStep('list')} />
         </ScrollContent>
       )}

@@ -9,11 +9,13 @@ export const SHEET_BAR_HEIGHT = 48;
 export const SNAP_INDEXES = { barOnly: 0, half: 1, expanded: 2 } as const;
 
 const HALF_HEIGHT_RATIO = 0.53;
+/** Enough for the message and the origin button. */
+const UNAVAILABLE_MAP_HEIGHT = 180;
 
 export type SheetLayout = ReturnType<typeof useSheetLayout>;
 
 /** The position of the result sheet within the container that `onContainerLayout` measures. */
-export function useSheetLayout() {
+export function useSheetLayout(hasMap: boolean) {
   const safeArea = useSafeAreaInsets();
   const estimatedHeight = useWindowDimensions().height - safeArea.top - SIZES.header;
   const [measuredHeight, setMeasuredHeight] = useState(0);
@@ -21,7 +23,9 @@ export function useSheetLayout() {
 
   const containerHeight = measuredHeight || estimatedHeight;
   const barOnlyHeight = SHEET_BAR_HEIGHT + safeArea.bottom;
-  const halfHeight = Math.round(containerHeight * HALF_HEIGHT_RATIO);
+  const halfHeight = hasMap
+    ? Math.round(containerHeight * HALF_HEIGHT_RATIO)
+    : containerHeight - UNAVAILABLE_MAP_HEIGHT;
   const snapPoints = useMemo(
     () => [barOnlyHeight, halfHeight, containerHeight],
     [barOnlyHeight, halfHeight, containerHeight],

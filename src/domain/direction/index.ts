@@ -1,3 +1,4 @@
+export { getAdjacentDates } from './dateRange';
 export * from './destination';
 export * from './directionSystem';
 export * from './eho';

@@ -1,5 +1,13 @@
 import type { Home } from '../profile';
-import { getOriginCoordinates, originSchema, type Origin } from './origin';
+import {
+  createCityOrigin,
+  formatOriginParameter,
+  getOriginCoordinates,
+  HOME_ORIGIN,
+  originSchema,
+  parseOriginParameter,
+  type Origin,
+} from './origin';
 
 const POINT: Origin = { kind: 'point', lat: 34.7, lon: 135.5 };
 const HOME: Home = {
@@ -49,5 +57,17 @@ describe('getOriginCoordinates', () => {
 
   it('ignores the home for a point', () => {
     expect(getOriginCoordinates(POINT, HOME)).toMatchObject({ lat: 34.7, lon: 135.5 });
+  });
+});
+
+describe('parseOriginParameter', () => {
+  const findMunicipality = (code: string) => (code === HOME.municipality.code ? HOME.municipality : null);
+
+  it.each([HOME_ORIGIN, createCityOrigin(HOME.municipality), POINT])('restores %j', (origin) => {
+    expect(parseOriginParameter(formatOriginParameter(origin), findMunicipality)).toEqual(origin);
+  });
+
+  it.each(['', '99999', '91,139', '35,181', '35.1.2,139', '35'])('refuses "%s"', (text) => {
+    expect(parseOriginParameter(text, findMunicipality)).toBeNull();
   });
 });

@@ -63,6 +63,11 @@ export function getOriginCoordinates(origin: Origin, home: Home | null): Coordin
   return home && getHomeCoordinates(home);
 }
 
+/** Whether `origin` stands for a municipality's centre, and not for an exact point. */
+export function isMunicipalityCenter(origin: Origin, home: Home | null): boolean {
+  return origin.kind === 'city' || (origin.kind === 'home' && !home?.exactPoint);
+}
+
 /** An origin as a route parameter: a municipality code, `lat,lon`, or nothing for the home. */
 export function formatOriginParameter(origin: Origin): string | undefined {
   if (origin.kind === 'home') return undefined;

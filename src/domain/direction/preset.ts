@@ -21,7 +21,9 @@ export interface DirectionPreset extends DirectionOverlay {
 /** In code points, so 𠮷 counts as one. */
 export const MAX_PRESET_NAME_LENGTH = 30;
 
-export type PresetNameError = 'presetNameRequired' | 'presetNameTooLong';
+export const PRESET_NAME_ERRORS = ['presetNameRequired', 'presetNameTooLong'] as const;
+
+export type PresetNameError = (typeof PRESET_NAME_ERRORS)[number];
 
 /** Trims the name. Its messages are `PresetNameError` ids. */
 export const presetNameSchema = string()

@@ -1,4 +1,4 @@
-import { isBearingInSector } from './sector';
+import { getLargerRadiusKm, isBearingInSector } from './sector';
 
 describe('isBearingInSector', () => {
   it.each([247.5, 255, 262.5])('includes %d° in 15° around 255°', (bearingDeg) => {
@@ -20,4 +20,12 @@ describe('isBearingInSector', () => {
   it('excludes a bearing just past north from a sector that ends there', () => {
     expect(isBearingInSector(0.01, { centerDeg: 345, widthDeg: 30 })).toBe(false);
   });
+});
+
+it.each([
+  [50, 100],
+  [200, 300],
+  [300, null],
+])('getLargerRadiusKm gives %d km the next radius %j', (radiusKm, expectedRadiusKm) => {
+  expect(getLargerRadiusKm(radiusKm)).toBe(expectedRadiusKm);
 });

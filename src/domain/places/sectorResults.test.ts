@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { getCyclicItem } from '../cycle';
 import { DIRECTION_SYSTEMS, getSectors, type Sector } from '../direction';
 import type { Place } from './place';
-import { selectSectorResults } from './sectorResults';
+import { MAX_MARKER_COUNT, selectMarkedResults, selectSectorResults } from './sectorResults';
 
 const PROPERTY_OPTIONS = { seed: 20_260_204, numRuns: 300 };
 const NORTH: Sector = { centerDeg: 0, widthDeg: 45 };
@@ -108,4 +108,16 @@ describe('selectSectorResults', () => {
   it.each([0, 0.0004])('leaves out a place %d km from the origin', (distanceKm) => {
     expect(selectSectorResults([createPlace(0, distanceKm)], [NORTH])).toEqual([]);
   });
+});
+
+it.each([80, 81, 121, 6000])('selectMarkedResults spans %d results with a limited count', (resultCount) => {
+  const places = Array.from({ length: resultCount }, (_, index) => createPlace(0, index + 1));
+
+  const distancesKm = selectMarkedResults(selectSectorResults(places, [NORTH])).map(
+    ({ place }) => place.distanceKm,
+  );
+
+  expect(distancesKm.length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
+  expect(distancesKm.slice(0, 3)).toEqual([1, 2, 3]);
+  expect(distancesKm.at(-1)).toBeGreaterThan(resultCount * 0.95);
 });

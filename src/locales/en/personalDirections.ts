@@ -1,3 +1,41 @@
 import type { personalDirections as ja } from '../ja/personalDirections';
 
-export const personalDirections: typeof ja = {};
+export const personalDirections: typeof ja = {
+  purpose: 'Purpose',
+  purposes: { move: 'Move', trip: 'Trip' },
+  purposeRules: {
+    move: 'A move must be lucky on both the year and the month board.',
+    trip: 'A trip goes by the month board.',
+  },
+  date: 'Date',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  dateRange: '{{startDate}} – {{endDate}}',
+  validity: 'The same holds for {{dateRange}}.',
+  personalStar: 'Your birth star',
+  plan: '{{purpose}} on {{date}}',
+  luckyDirections: 'Lucky: {{directions}}',
+  noLuckyDirection: 'No direction is lucky in this month.',
+  needsBirthDate: 'Add your birth date to see your lucky directions.',
+  addBirthDate: 'Add birth date',
+  lucky: 'Lucky',
+  unknown: 'Nothing that holds for everyone',
+  boards: { year: 'Year: {{reasons}}', month: 'Month: {{reasons}}' },
+  glossary: 'What the reasons mean',
+  custom: 'This is nine-star custom, not fact, and schools differ.',
+  destination: {
+    title: 'Check a destination',
+    label: 'Destination',
+    choose: 'Choose a destination',
+    empty: 'Choose a destination to see its bearing, its distance and the months in which it is lucky.',
+    atOrigin: 'The destination is the starting point, so it has no bearing.',
+    badOrigin: 'The link’s starting point is neither a municipality code nor a latitude and longitude.',
+    sectors: 'Direction',
+    boundary: '{{angle}} ({{distance}}) from the boundary with {{direction}}',
+    nearBoundary: 'Only {{angle}} ({{distance}}) from the boundary with {{direction}}',
+    centerCaution: 'A city is measured at its centre. Near a boundary, choose the exact point on the map.',
+    luckyMonths: 'Lucky months for {{direction}}',
+    noLuckyMonth: 'None of the next {{monthCount}} months is lucky for this direction.',
+    monthHint: 'Choose a month to find its lucky days.',
+  },
+};
