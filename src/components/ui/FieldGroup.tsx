@@ -23,5 +23,5 @@ export function FieldRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.tight },
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
 });
