@@ -41,19 +41,26 @@ function convertToTimeMs(time: AstroTime): number {
  * From a series fitted to astronomy-engine's orbit. Its own first position of Pluto in every 80 years
  * integrates the orbit, which blocks Hermes for over 100 ms.
  */
-function getGeometricPlutoVector(time: AstroTime): Vector {
+function getBarycentricPlutoPosition(time: AstroTime): { x: number; y: number; z: number } {
   const angle = Math.acos((time.tt - PLUTO_ORBIT.centerDays) / PLUTO_ORBIT.halfSpanDays);
   const sumSeries = (coefficients: number[]) =>
     coefficients.reduce((sum, coefficient, degree) => sum + coefficient * Math.cos(degree * angle), 0);
-  const earth = BaryState(Body.Earth, time);
-  const { x, y, z } = PLUTO_ORBIT;
-  return new Vector(sumSeries(x) - earth.x, sumSeries(y) - earth.y, sumSeries(z) - earth.z, time);
+  return { x: sumSeries(PLUTO_ORBIT.x), y: sumSeries(PLUTO_ORBIT.y), z: sumSeries(PLUTO_ORBIT.z) };
 }
 
 /** Backdating both bodies by the light time corrects for light time and for aberration. */
 function getApparentPlutoVector(time: AstroTime): Vector {
-  const lightTimeDays = getGeometricPlutoVector(time).Length() / C_AUDAY;
-  return getGeometricPlutoVector(time.AddDays(-lightTimeDays));
+  const earth = BaryState(Body.Earth, time);
+  const getBackdatedVector = (delayDays: number) => {
+    const pluto = getBarycentricPlutoPosition(time.AddDays(-delayDays));
+    return new Vector(
+      pluto.x - (earth.x - earth.vx * delayDays),
+      pluto.y - (earth.y - earth.vy * delayDays),
+      pluto.z - (earth.z - earth.vz * delayDays),
+      time,
+    );
+  };
+  return getBackdatedVector(getBackdatedVector(0).Length() / C_AUDAY);
 }
 
 /** Apparent geocentric longitude, in [0, 360), for 1599 to 2201. */

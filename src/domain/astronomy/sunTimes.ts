@@ -11,7 +11,7 @@ export interface SunTimes {
 export function getSunTimes(date: IsoDate, coordinates: Coordinates): SunTimes {
   const solarMidnightMs = (getSupportedEpochDay(date) - coordinates.lon / 360) * MS_PER_DAY;
   const sunriseMs = findHorizonCrossingMs('rise', coordinates, solarMidnightMs);
-  const sunsetMs = findHorizonCrossingMs('set', coordinates, solarMidnightMs);
+  const sunsetMs = findHorizonCrossingMs('set', coordinates, solarMidnightMs + MS_PER_DAY / 2);
   if (sunriseMs === null || sunsetMs === null) {
     throw new RangeError(`date "${date}" has no sunrise or no sunset at the given coordinates`);
   }

@@ -17,8 +17,9 @@ type AspectBody = 'Sun' | Planet;
 interface PastAspect {
   body: AspectBody;
   aspectDeg: number;
-  /** How far the Moon has moved beyond the exact aspect. */
-  separationDeg: number;
+  /** Bounds on the time at which the aspect was exact. */
+  earliestMs: number;
+  latestMs: number;
 }
 
 const ASPECT_BODIES: readonly AspectBody[] = ['Sun', ...PLANETS];
@@ -39,39 +40,63 @@ function getBodyLongitudeDeg(body: AspectBody, timeMs: number): number {
 function getPastAspect(body: AspectBody, moonLongitudeDeg: number, timeMs: number): PastAspect {
   const angleDeg = getModulo(moonLongitudeDeg - getBodyLongitudeDeg(body, timeMs), 360);
   const aspectDeg = Math.max(...ASPECTS_DEG.filter((candidateDeg) => candidateDeg <= angleDeg));
-  return { body, aspectDeg, separationDeg: angleDeg - aspectDeg };
+  const getExactMs = (degPerDay: number) => timeMs - ((angleDeg - aspectDeg) / degPerDay) * MS_PER_DAY;
+  return {
+    body,
+    aspectDeg,
+    earliestMs: getExactMs(MIN_RELATIVE_DEG_PER_DAY),
+    latestMs: getExactMs(MAX_RELATIVE_DEG_PER_DAY),
+  };
 }
 
-function findAspectTimeMs({ body, aspectDeg, separationDeg }: PastAspect, ingressMs: number): number {
-  // The extra hours keep the root inside the interval when `separationDeg` is nearly zero.
-  return findAscendingRootMs(
-    (timeMs) =>
-      getSignedAngleDeg(
-        getCumulativeMoonLongitudeDeg(timeMs) - getBodyLongitudeDeg(body, timeMs) - aspectDeg,
-      ),
-    ingressMs - (separationDeg / MIN_RELATIVE_DEG_PER_DAY) * MS_PER_DAY - MS_PER_HOUR,
-    ingressMs + MS_PER_HOUR,
+/** Negative before the aspect is exact, and positive after. */
+function getSeparationDeg({ body, aspectDeg }: PastAspect, timeMs: number): number {
+  return getSignedAngleDeg(
+    getCumulativeMoonLongitudeDeg(timeMs) - getBodyLongitudeDeg(body, timeMs) - aspectDeg,
   );
 }
 
-/** The Moon's entry into the sign at the cumulative longitude `ingressDeg`, and its last aspect before it. */
-const getSignExit = memoizeBounded(CACHE_SIZE, (ingressDeg: number) => {
+/** The Moon's entry into the sign at the cumulative longitude `ingressDeg`. Aspects are computed on demand. */
+const getIngress = memoizeBounded(CACHE_SIZE, (ingressDeg: number) => {
   const ingressMs = getMoonLongitudeTimeMs(ingressDeg);
-  const aspects = ASPECT_BODIES.map((body) => getPastAspect(body, ingressDeg, ingressMs)).sort(
-    (first, second) => first.separationDeg - second.separationDeg,
-  );
+  return {
+    ingressMs,
+    getAspect: memoizeBounded(ASPECT_BODIES.length, (body: AspectBody) =>
+      getPastAspect(body, ingressDeg, ingressMs),
+    ),
+  };
+});
 
-  // Solving an aspect is the costly step, so stop at the first that cannot be later than the best so far.
+/** When the Moon makes its last aspect to any body before it reaches `ingressDeg`. */
+const getLastAspectMs = memoizeBounded(CACHE_SIZE, (ingressDeg: number) => {
+  const { ingressMs, getAspect } = getIngress(ingressDeg);
+  const aspects = ASPECT_BODIES.map(getAspect).sort((first, second) => second.latestMs - first.latestMs);
+
+  // Solving an aspect is the costly step, so skip each one that precedes the latest so far.
   let lastAspectMs = -Infinity;
   for (const aspect of aspects) {
-    const latestPossibleMs = ingressMs - (aspect.separationDeg / MAX_RELATIVE_DEG_PER_DAY) * MS_PER_DAY;
-    if (latestPossibleMs < lastAspectMs) {
-      break;
+    const isLater =
+      aspect.earliestMs > lastAspectMs ||
+      (aspect.latestMs > lastAspectMs && getSeparationDeg(aspect, lastAspectMs) < 0);
+    if (isLater) {
+      // The extra hours keep the root inside the interval when the aspect is nearly exact at the ingress.
+      lastAspectMs = findAscendingRootMs(
+        (timeMs) => getSeparationDeg(aspect, timeMs),
+        aspect.earliestMs - MS_PER_HOUR,
+        ingressMs + MS_PER_HOUR,
+      );
     }
-    lastAspectMs = Math.max(lastAspectMs, findAspectTimeMs(aspect, ingressMs));
   }
-  return { lastAspectMs, ingressMs };
+  return lastAspectMs;
 });
+
+/** Whether the last aspect before `ingressDeg` precedes `timeMs`. The bounds of one aspect often decide it. */
+function isVoidBefore(ingressDeg: number, timeMs: number): boolean {
+  const { getAspect } = getIngress(ingressDeg);
+  return (
+    ASPECT_BODIES.every((body) => getAspect(body).earliestMs < timeMs) && getLastAspectMs(ingressDeg) < timeMs
+  );
+}
 
 /**
  * The periods that overlap `date`, unclipped and in order: none, one or two. A sign that the Moon crosses
@@ -85,14 +110,13 @@ export function getVoidPeriods(date: IsoDate): VoidPeriod[] {
 
   const periods: VoidPeriod[] = [];
   let ingressDeg = (signIndex + 1) * SIGN_WIDTH_DEG;
-  let exit = getSignExit(ingressDeg);
-  while (exit.lastAspectMs < dayStartMs + MS_PER_DAY) {
-    ingressDeg += SIGN_WIDTH_DEG;
-    const nextExit = getSignExit(ingressDeg);
-    if (nextExit.lastAspectMs > exit.ingressMs) {
-      periods.push({ start: new Date(exit.lastAspectMs), end: new Date(exit.ingressMs) });
+  while (isVoidBefore(ingressDeg, dayStartMs + MS_PER_DAY)) {
+    const { ingressMs } = getIngress(ingressDeg);
+    const continuesThroughNextSign = isVoidBefore(ingressDeg + SIGN_WIDTH_DEG, ingressMs);
+    if (!continuesThroughNextSign) {
+      periods.push({ start: new Date(getLastAspectMs(ingressDeg)), end: new Date(ingressMs) });
     }
-    exit = nextExit;
+    ingressDeg += SIGN_WIDTH_DEG;
   }
   return periods;
 }
