@@ -1,5 +1,11 @@
-import { getSunLongitudeInstant } from '../astronomy';
-import { addDays, assertSupportedDate, getDateParts, getJapanDate, type IsoDate } from '../time';
+import { convertToCumulativeSunDeg, getSunLongitudeDay, getSunLongitudeInstant } from '../astronomy';
+import {
+  assertSupportedDate,
+  assertSupportedYear,
+  getDateOfEpochDay,
+  getDateParts,
+  type IsoDate,
+} from '../time';
 import { ZASSETSU, type Zassetsu } from './ids';
 import { type DateRange, RISSHUN_LONGITUDE_DEG } from './solarMonth';
 
@@ -29,14 +35,14 @@ export const ZASSETSU_RULES: Record<Zassetsu, ZassetsuRule> = {
 };
 
 export function getZassetsuEvent(year: number, id: Zassetsu): ZassetsuEvent {
+  assertSupportedYear(year);
   const { longitudeDeg, dayOffset, dayCount } = ZASSETSU_RULES[id];
-  const instant = getSunLongitudeInstant(year, longitudeDeg);
-  const startDate = addDays(getJapanDate(instant), dayOffset);
+  const startDay = getSunLongitudeDay(convertToCumulativeSunDeg(year, longitudeDeg)) + dayOffset;
   return {
     id,
-    startDate,
-    endDate: addDays(startDate, dayCount - 1),
-    instant: dayOffset === 0 ? instant : null,
+    startDate: getDateOfEpochDay(startDay),
+    endDate: getDateOfEpochDay(startDay + dayCount - 1),
+    instant: dayOffset === 0 ? getSunLongitudeInstant(year, longitudeDeg) : null,
   };
 }
 

@@ -47,7 +47,11 @@ export function getDateOfEpochDay(epochDay: number): IsoDate {
 
 /** Whether `text` is `YYYY-MM-DD` and names a day that exists. */
 export function isRealDate(text: string): boolean {
-  return ISO_DATE_PATTERN.test(text) && getDateOfEpochDay(getEpochDay(text)) === text;
+  if (!ISO_DATE_PATTERN.test(text)) {
+    return false;
+  }
+  const { year, month, day } = getDateParts(text);
+  return month >= 1 && month <= 12 && day >= 1 && Date.UTC(year, month - 1, day) < Date.UTC(year, month, 1);
 }
 
 export function isSupportedDate(text: string): boolean {
