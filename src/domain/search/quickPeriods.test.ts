@@ -1,7 +1,7 @@
 import { dateArbitrary, PROPERTY_OPTIONS } from '@test/fixtures/almanac/arbitraries';
 import fc from 'fast-check';
 
-import { listQuickPeriods } from './quickPeriods';
+import { getPeriodOfMonths, listQuickPeriods } from './quickPeriods';
 import { validatePeriod } from './searchPeriod';
 
 it('starts each period today, except next year', () => {
@@ -13,6 +13,14 @@ it('starts each period today, except next year', () => {
     { id: 'thisYear', startDate: '2026-03-05', endDate: '2026-12-31' },
     { id: 'nextYear', startDate: '2027-01-01', endDate: '2027-12-31' },
   ]);
+});
+
+it.each([
+  ['2026-11-28', '2027-02-27'],
+  ['2026-11-30', '2027-02-28'],
+  ['2027-01-31', '2027-04-30'],
+])('ends three months from %s on %s', (startDate, endDate) => {
+  expect(getPeriodOfMonths(startDate, 3)).toEqual({ startDate, endDate });
 });
 
 it('stops at the end of 2200', () => {

@@ -7,9 +7,14 @@ export interface QuickPeriod extends DateRange {
   id: QuickPeriodId;
 }
 
-/** `monthCount` months from `startDate`, cut short at the last supported date. */
+/**
+ * `monthCount` months from `startDate`, cut short at the last supported date. The period ends on the day
+ * before the same day of the month, or with a month that lacks that day: 11-30 for three months ends on 02-28.
+ */
 export function getPeriodOfMonths(startDate: IsoDate, monthCount: number): DateRange {
-  const endDate = addDays(addMonths(startDate, monthCount), -1);
+  const shiftedDate = addMonths(startDate, monthCount);
+  const hasSameDay = getDateParts(shiftedDate).day === getDateParts(startDate).day;
+  const endDate = hasSameDay ? addDays(shiftedDate, -1) : shiftedDate;
   return { startDate, endDate: endDate < MAX_DATE ? endDate : MAX_DATE };
 }
 

@@ -1,18 +1,9 @@
 import { getDayPosition, getHoliday, getTenchusatsuBranches } from '../almanac';
-import {
-  addDays,
-  assertSupportedDate,
-  formatIsoDate,
-  getDateOfEpochDay,
-  getDateParts,
-  getEpochDay,
-  getWeekday,
-  type IsoDate,
-  MAX_DATE,
-} from '../time';
+import { assertSupportedDate, getDateOfEpochDay, getEpochDay, getWeekday, type IsoDate } from '../time';
 import { createMarkRules, selectMarks } from './dayMarks';
 import type { DayMark, Purpose } from './ids';
 import { getPurposeRule, getScore, MIN_RANKED_SCORE } from './purposeRules';
+import { getPeriodOfMonths } from './quickPeriods';
 import type { DayType } from './searchFilters';
 
 export const MAX_SEARCH_YEARS = 3;
@@ -57,9 +48,7 @@ export interface LuckyDayResult {
 
 /** The day before the third anniversary of `startDate`, or the last supported date. */
 export function getLatestSearchEndDate(startDate: IsoDate): IsoDate {
-  const { year, month, day } = getDateParts(startDate);
-  const endDate = addDays(formatIsoDate({ year: year + MAX_SEARCH_YEARS, month, day: 1 }), day - 2);
-  return endDate < MAX_DATE ? endDate : MAX_DATE;
+  return getPeriodOfMonths(startDate, MAX_SEARCH_YEARS * 12).endDate;
 }
 
 function assertSearchPeriod({ startDate, endDate }: LuckyDayQuery): void {
