@@ -48,33 +48,31 @@ export type MonthName = (typeof MONTH_NAMES)[number];
 export const ERAS = ['meiji', 'taisho', 'showa', 'heisei', 'reiwa'] as const;
 export type Era = (typeof ERAS)[number];
 
-export const HOLIDAYS = [
-  'newYearsDay', // 元日
-  'comingOfAgeDay', // 成人の日
-  'foundationDay', // 建国記念の日
-  'emperorsBirthday', // 天皇誕生日
-  'vernalEquinoxDay', // 春分の日
-  'showaDay', // 昭和の日
-  'constitutionDay', // 憲法記念日
-  'greeneryDay', // みどりの日
-  'childrensDay', // こどもの日
-  'marineDay', // 海の日
-  'mountainDay', // 山の日
-  'respectForTheAgedDay', // 敬老の日
-  'autumnalEquinoxDay', // 秋分の日
-  'healthAndSportsDay', // 体育の日, until 2019
-  'sportsDay', // スポーツの日
-  'cultureDay', // 文化の日
-  'labourThanksgivingDay', // 勤労感謝の日
-  'substituteHoliday', // 振替休日
-  'citizensHoliday', // 国民の休日
-  'akihitoWedding', // 皇太子明仁親王の結婚の儀, 1959
-  'showaFuneral', // 昭和天皇の大喪の礼, 1989
-  'enthronementCeremony', // 即位礼正殿の儀, 1990 and 2019
-  'naruhitoWedding', // 皇太子徳仁親王の結婚の儀, 1993
-  'accessionDay', // 即位の日, 2019
-] as const;
-export type Holiday = (typeof HOLIDAYS)[number];
+export type Holiday =
+  | 'newYearsDay' // 元日
+  | 'comingOfAgeDay' // 成人の日
+  | 'foundationDay' // 建国記念の日
+  | 'emperorsBirthday' // 天皇誕生日
+  | 'vernalEquinoxDay' // 春分の日
+  | 'showaDay' // 昭和の日
+  | 'constitutionDay' // 憲法記念日
+  | 'greeneryDay' // みどりの日
+  | 'childrensDay' // こどもの日
+  | 'marineDay' // 海の日
+  | 'mountainDay' // 山の日
+  | 'respectForTheAgedDay' // 敬老の日
+  | 'autumnalEquinoxDay' // 秋分の日
+  | 'healthAndSportsDay' // 体育の日, until 2019
+  | 'sportsDay' // スポーツの日
+  | 'cultureDay' // 文化の日
+  | 'labourThanksgivingDay' // 勤労感謝の日
+  | 'substituteHoliday' // 振替休日
+  | 'citizensHoliday' // 国民の休日
+  | 'akihitoWedding' // 皇太子明仁親王の結婚の儀, 1959
+  | 'showaFuneral' // 昭和天皇の大喪の礼, 1989
+  | 'enthronementCeremony' // 即位礼正殿の儀, 1990 and 2019
+  | 'naruhitoWedding' // 皇太子徳仁親王の結婚の儀, 1993
+  | 'accessionDay'; // 即位の日, 2019
 
 /** 雑節, in date order. The four doyō are `DoyoPeriod`s. */
 // prettier-ignore

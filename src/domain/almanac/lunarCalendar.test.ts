@@ -56,3 +56,11 @@ it('converts a lunar date back to its Gregorian date', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+it.each([
+  ['day 30 of a month of 29 days', 1, 30],
+  ['day 0', 1, 0],
+  ['month 13', 13, 1],
+])('throws a RangeError for %s', (_, lunarMonth, lunarDay) => {
+  expect(() => getDateOfLunarDay(2024, lunarMonth, lunarDay)).toThrow(RangeError);
+});

@@ -105,13 +105,19 @@ export function getLunarDate(date: IsoDate): LunarDate {
 }
 
 /**
- * The Gregorian date of a day in a month that is not leap: 2025, 8, 15 gives 2025-10-06.
- * @param lunarDay 1 to 29, which every month has.
+ * The Gregorian date of a day in a month that is not leap: 2025, 8, 15 gives 2025-10-06. The last months of
+ * 2200 extend beyond the supported dates. Throws a `RangeError` for a day that the month does not have.
  */
 export function getDateOfLunarDay(lunarYear: number, lunarMonth: number, lunarDay: number): IsoDate {
   assertSupportedYear(lunarYear);
   const { firstLunation, leapLunation } = getSolsticeYear(lunarMonth >= 11 ? lunarYear : lunarYear - 1);
   const regularLunation = firstLunation + getModulo(lunarMonth - 11, 12);
   const isAfterLeap = leapLunation !== null && regularLunation >= leapLunation;
-  return getDateOfEpochDay(getLunationStartDay(regularLunation + (isAfterLeap ? 1 : 0)) + lunarDay - 1);
+  const epochDay = getLunationStartDay(regularLunation + (isAfterLeap ? 1 : 0)) + lunarDay - 1;
+
+  const lunarDate = getLunarDateOfEpochDay(epochDay);
+  if (lunarDate.lunarMonth !== lunarMonth || lunarDate.lunarDay !== lunarDay) {
+    throw new RangeError(`lunarYear ${lunarYear} has no lunarDay ${lunarDay} in lunarMonth ${lunarMonth}`);
+  }
+  return getDateOfEpochDay(epochDay);
 }
