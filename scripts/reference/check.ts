@@ -44,8 +44,8 @@ export function measureLargestError(
   return { name, value, unit, max, detail: `${samples.length} samples; largest: ${largest.join(', ')}` };
 }
 
-/** The number of samples whose two values differ as JSON, which must not exceed `max`. */
-export function countMismatches(name: string, samples: ValueSample[], max = 0): Measurement {
+/** The number of samples whose two values differ as JSON, which must be zero. */
+export function countMismatches(name: string, samples: ValueSample[]): Measurement {
   assertNotEmpty(name, samples);
   const mismatches = samples.filter(
     ({ actual, expected }) => JSON.stringify(actual) !== JSON.stringify(expected),
@@ -57,5 +57,5 @@ export function countMismatches(name: string, samples: ValueSample[], max = 0): 
         `${label} is ${JSON.stringify(actual)}, not ${JSON.stringify(expected)}`,
     );
   const detail = [`${samples.length} samples`, ...examples].join('; ');
-  return { name, value: mismatches.length, unit: 'mismatches', max, detail };
+  return { name, value: mismatches.length, unit: 'mismatches', max: 0, detail };
 }

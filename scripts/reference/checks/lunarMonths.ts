@@ -41,6 +41,14 @@ function createSample(row: MonthRow): ValueSample {
   };
 }
 
+/** A month whose new moon is ambiguous may start a day earlier or later, but keeps its number. */
+function createAmbiguousSample(row: MonthRow): ValueSample {
+  const startDate = [-1, 0, 1]
+    .map((offset) => addDays(row.first_day, offset))
+    .find((date) => getLunarDate(date).lunarDay === 1);
+  return createSample({ ...row, first_day: startDate ?? row.first_day });
+}
+
 export function runCheck(reference: ReferenceData): Measurement[] {
   const ambiguousDates = findAmbiguousDates(reference);
   const readMonths = (relativePath: string) =>
@@ -51,14 +59,12 @@ export function runCheck(reference: ReferenceData): Measurement[] {
   const published = readMonths('published/lunar-months.tsv').filter(
     (row) => row.first_day >= FIRST_PUBLISHED_DATE && !PUBLISHED_EXCEPTION_DATES.includes(row.first_day),
   );
-  const ambiguous = computed.filter(isAmbiguous);
   return [
     countMismatches('computed lunar months', computed.filter((row) => !isAmbiguous(row)).map(createSample)),
     countMismatches('published lunar months', published.filter((row) => !isAmbiguous(row)).map(createSample)),
     countMismatches(
-      'months within the ΔT difference of midnight',
-      ambiguous.map(createSample),
-      ambiguous.length,
+      'months within the ΔT difference of midnight, to a day',
+      computed.filter(isAmbiguous).map(createAmbiguousSample),
     ),
   ];
 }

@@ -15,6 +15,8 @@ import { getWeatherLabel } from '@/services/weather/weatherLabel';
 
 import { countMismatches, type Measurement, type ReferenceData, type ValueSample } from '../check';
 
+export const isHermesCompatible = true;
+
 const RESPONSE_NAMES = [
   '011000_2021-07-24T1100',
   '016000_2026-11-17T1100',
