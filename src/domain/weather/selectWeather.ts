@@ -9,7 +9,7 @@ export interface CurrentWeather {
 }
 
 /** JMA reports at 05:00, 11:00 and 17:00, and amends a report at any time. */
-export const WEATHER_MAX_AGE_MS = 30 * MS_PER_MINUTE;
+const WEATHER_MAX_AGE_MS = 30 * MS_PER_MINUTE;
 
 /** @returns `null` when `cache` belongs to another municipality or lacks `date`. */
 export function getCurrentWeather(

@@ -4,7 +4,7 @@ import type { AreaTables } from '@/domain/weather';
 
 import { type WeatherClient, type WeatherFailure, WeatherRequestError } from './WeatherClient';
 
-export const JMA_BASE_URL = 'https://www.jma.go.jp/bosai';
+const JMA_BASE_URL = 'https://www.jma.go.jp/bosai';
 /** The page that the attribution links to. */
 export const JMA_FORECAST_PAGE_URL = `${JMA_BASE_URL}/forecast/`;
 
