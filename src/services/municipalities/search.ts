@@ -20,15 +20,34 @@ const ENGLISH_SUFFIX_PATTERN = /[\s-](?:city|ward|town|village|prefecture)\b/gi;
 /** The county of a written address: 北海道虻田郡ニセコ町. */
 const COUNTY_PATTERN = /^.+郡(?=.+[町村]$)/;
 
-type RankFunction = (nameKeys: string, prefectureIndex: number) => number;
+interface Match {
+  /** In `listMunicipalities` and in the search keys. */
+  index: number;
+  prefectureIndex: number;
+  rank: number;
+}
+
+let cachedCandidates: readonly Match[] | undefined;
+
+/** Every municipality, as the matches of no term. */
+function listCandidates(): readonly Match[] {
+  cachedCandidates ??= listMunicipalities().map(({ code }, index) => ({
+    index,
+    prefectureIndex: getPrefectureIndex(code),
+    rank: 0,
+  }));
+  return cachedCandidates;
+}
 
 function getPrefectureRank(keys: readonly string[], term: string): number {
   if (keys.includes(term)) return RANKS.wholePrefecture;
   return keys.some((key) => key.startsWith(term)) ? RANKS.prefectureStart : RANKS.none;
 }
 
-function createRankFunction(term: string): RankFunction {
-  const prefectureRanks = loadSearchKeyFile().prefectureKeys.map((keys) => getPrefectureRank(keys, term));
+/** Those of `matches` that also match `term`, with its rank added. */
+function filterMatches(matches: readonly Match[], term: string): readonly Match[] {
+  const { municipalityKeys, prefectureKeys } = loadSearchKeyFile();
+  const prefectureRanks = prefectureKeys.map((keys) => getPrefectureRank(keys, term));
   const keyStart = KEY_SEPARATOR + term;
   const wholeKey = keyStart + KEY_SEPARATOR;
 
@@ -38,8 +57,15 @@ function createRankFunction(term: string): RankFunction {
     return nameKeys.includes(keyStart) ? RANKS.nameStart : RANKS.namePart;
   }
 
-  return (nameKeys, prefectureIndex) =>
-    Math.min(getNameRank(nameKeys), prefectureRanks[prefectureIndex] ?? RANKS.none);
+  const remainingMatches: Match[] = [];
+  matches.forEach(({ index, prefectureIndex, rank }) => {
+    const termRank = Math.min(
+      getNameRank(municipalityKeys[index] ?? ''),
+      prefectureRanks[prefectureIndex] ?? RANKS.none,
+    );
+    if (termRank !== RANKS.none) remainingMatches.push({ index, prefectureIndex, rank: rank + termRank });
+  });
+  return remainingMatches;
 }
 
 /** Each way to read `term` as an address without spaces: 東京都千代田区 gives 東京都 and 千代田区. */
@@ -72,19 +98,17 @@ function moveCitiesFirst(municipalities: readonly Municipality[]): Municipality[
 export function searchMunicipalities(query: string): readonly Municipality[] {
   if (query.trim() === '') return listMunicipalities();
 
-  const { municipalityKeys } = loadSearchKeyFile();
-  const interpretations = listInterpretations(query).map((terms) => terms.map(createRankFunction));
-  const matchesByRank: Municipality[][] = [];
+  const bestRanks: number[] = [];
+  listInterpretations(query)
+    .flatMap((terms) => terms.reduce(filterMatches, listCandidates()))
+    .forEach(({ index, rank }) => {
+      bestRanks[index] = Math.min(rank, bestRanks[index] ?? RANKS.none);
+    });
 
+  const matchesByRank: Municipality[][] = [];
   listMunicipalities().forEach((municipality, index) => {
-    const nameKeys = municipalityKeys[index] ?? '';
-    const prefectureIndex = getPrefectureIndex(municipality.code);
-    let bestRank = RANKS.none;
-    for (const rankFunctions of interpretations) {
-      const rank = rankFunctions.reduce((sum, getRank) => sum + getRank(nameKeys, prefectureIndex), 0);
-      bestRank = Math.min(bestRank, rank);
-    }
-    if (bestRank !== RANKS.none) (matchesByRank[bestRank] ??= []).push(municipality);
+    const rank = bestRanks[index];
+    if (rank !== undefined) (matchesByRank[rank] ??= []).push(municipality);
   });
   return matchesByRank.flatMap(moveCitiesFirst);
 }
