@@ -20,7 +20,7 @@ export type Season = (typeof SEASONS)[number];
 export const ROKUYO = ['taian', 'shakko', 'sensho', 'tomobiki', 'senbu', 'butsumetsu'] as const;
 export type Rokuyo = (typeof ROKUYO)[number];
 
-export const LUCKY_DAY_FLAGS = ['tenshanichi', 'ichiryu', 'tigerDay', 'snakeDay'] as const;
+const LUCKY_DAY_FLAGS = ['tenshanichi', 'ichiryu', 'tigerDay', 'snakeDay'] as const;
 export const UNLUCKY_DAY_FLAGS = ['fujoju', 'sanrinbo'] as const;
 /** The selected days (選日) that a month cell shows. */
 export const DAY_FLAGS = [...LUCKY_DAY_FLAGS, ...UNLUCKY_DAY_FLAGS] as const;
@@ -28,11 +28,11 @@ export type DayFlag = (typeof DAY_FLAGS)[number];
 
 /** 己巳の日, 甲子の日, 鬼宿日, 大明日, 天恩日, 母倉日, 神吉日. */
 // prettier-ignore
-export const LUCKY_MINOR_FLAGS = [
+const LUCKY_MINOR_FLAGS = [
   'tsuchinotoMi', 'kinoeNe', 'kishuku', 'daimyo', 'tenon', 'boso', 'kamiyoshi',
 ] as const;
 /** 受死日, 十死日. */
-export const UNLUCKY_MINOR_FLAGS = ['jushi', 'jisshi'] as const;
+const UNLUCKY_MINOR_FLAGS = ['jushi', 'jisshi'] as const;
 /** The further selected days of a printed almanac, which month cells leave out. */
 export const MINOR_FLAGS = [...LUCKY_MINOR_FLAGS, ...UNLUCKY_MINOR_FLAGS] as const;
 export type MinorFlag = (typeof MINOR_FLAGS)[number];
