@@ -20,6 +20,14 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'onboarding-skipInvalid',
+    async prepare(page, t) {
+      await page.getByLabel(t('profile.birthDate'), { exact: true }).fill('1990/2/30');
+      await page.getByLabel(t('profile.birthDate'), { exact: true }).blur();
+      await pressButton(page, t('onboarding.skip'));
+    },
+  },
+  {
     name: 'onboarding-saveFailed',
     secureStorage: 'unwritable',
     prepare: (page, t) => pressButton(page, t('onboarding.skip')),

@@ -8,10 +8,9 @@ import { PostalCodeField } from '@/components/profile/PostalCodeField';
 import { ProfileSubmitButton } from '@/components/profile/ProfileSubmitButton';
 import { Brand } from '@/components/ui/Brand';
 import { Button } from '@/components/ui/Button';
-import { DiscardSheet } from '@/components/ui/DiscardSheet';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Screen } from '@/components/ui/Screen';
 import { FormScrollContent } from '@/components/ui/ScrollContent';
-import { EMPTY_PROFILE } from '@/domain/profile';
 import { useProfileForm } from '@/hooks/useProfileForm';
 
 export function OnboardingScreen() {
@@ -23,14 +22,16 @@ export function OnboardingScreen() {
 
   const startApp = () => {
     setHasPressedStart(true);
-    if (!isPostalCodeEmpty) void form.submitForm();
+    if (isPostalCodeEmpty) form.focusField('postalCode');
+    else void form.submitForm();
   };
 
-  // Skipping keeps what is already typed, and asks only if that cannot be saved.
+  // Skipping keeps what is already typed, and asks before it leaves out an invalid field.
   const skipOnboarding = async () => {
-    const errors = await form.validateForm();
-    setIsConfirmingSkip(Object.keys(errors).length > 0);
-    await form.submitForm();
+    const invalidFields = await form.findInvalidFields();
+    if (invalidFields.length === 0) return form.submitForm();
+    for (const field of invalidFields) void form.setFieldTouched(field);
+    setIsConfirmingSkip(true);
   };
 
   return (
@@ -44,11 +45,14 @@ export function OnboardingScreen() {
         <Button label={t('onboarding.skip')} appearance="plain" isCompact onPress={skipOnboarding} />
       </FormScrollContent>
       {isConfirmingSkip && (
-        <DiscardSheet
+        <ConfirmationSheet
+          title={t('onboarding.skipInvalid.title')}
+          message={t('onboarding.skipInvalid.message')}
+          confirmLabel={t('onboarding.skipInvalid.confirm')}
           onCancel={() => setIsConfirmingSkip(false)}
-          onDiscard={() => {
+          onConfirm={() => {
             setIsConfirmingSkip(false);
-            void form.submitProfile(EMPTY_PROFILE);
+            void form.submitValidFields();
           }}
         />
       )}

@@ -75,7 +75,19 @@ it('asks before a skip discards invalid input', async () => {
 
   await pressControl('Skip for now');
 
-  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard the entries with errors?')).toBeOnTheScreen();
+});
+
+it('keeps the valid fields when a skip discards an invalid one', async () => {
+  await renderApp();
+  await fillField('Postal code', '1000001');
+  await fillField('Birth date', '1990/2/30');
+  await pressControl('Skip for now');
+
+  await pressControl('Discard and continue');
+
+  await openDrawerEntry('Settings');
+  expect(screen.getByText('〒100-0001 Chiyoda, Tokyo')).toBeOnTheScreen();
 });
 
 it('keeps the typed values when the save fails', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, flushPromises, openDrawerEntry, pressControl, renderApp } from '@test/renderApp';
+import { fillField, openDrawerEntry, pressControl, renderApp, waitForDeferredWork } from '@test/renderApp';
 
 async function clearAllData(): Promise<void> {
   await pressControl('Clear all data');
@@ -54,6 +54,19 @@ describe('editing the profile', () => {
     expect(screen.getByText('〒100-0001 Chiyoda, Tokyo')).toBeOnTheScreen();
   });
 
+  it('keeps the other edits while an invalid field is corrected', async () => {
+    await renderApp({ path: 'settings', profile: 'home' });
+    await pressControl(/^Name/);
+    await fillField('Given name', '花子');
+    await fillField('Birth date', '1990/2/30');
+    await pressControl('Save');
+
+    await fillField('Birth date', '1990/2/28');
+    await pressControl('Save');
+
+    expect(screen.getByRole('button', { name: 'Name, 花子' })).toBeOnTheScreen();
+  });
+
   it('keeps quotes, emoji and percent signs in a name as text', async () => {
     const app = await renderApp({ path: 'profile', profile: 'home' });
     await fillField('Family name', `O'"%s🌸{{a}}`);
@@ -81,7 +94,7 @@ describe('editing the profile', () => {
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
-    await flushPromises();
+    await waitForDeferredWork();
 
     expect(screen.getByRole('button', { name: 'Name, 花子' })).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { formatWithMask } from 'react-native-mask-input';
 
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { InlineMessage } from '@/components/ui/InlineMessage';
-import { normalizePostalCode, parsePostalCode } from '@/domain/profile';
+import { normalizePostalCode, parsePostalCode, POSTAL_CODE_LENGTH } from '@/domain/profile';
 import { useFormats } from '@/hooks/useFormats';
 import { findMunicipalityByPostalCode } from '@/services/municipalities';
 
@@ -30,7 +30,7 @@ export function PostalCodeField({
 
   const changeText = (text: string) => {
     // A number pad has no key that leaves the field, so a complete code is judged at once.
-    void form.setFieldTouched('postalCode', normalizePostalCode(text).length >= 7, false);
+    void form.setFieldTouched('postalCode', normalizePostalCode(text).length >= POSTAL_CODE_LENGTH, false);
     void form.setFieldValue('postalCode', maskPostalCode(text));
   };
 

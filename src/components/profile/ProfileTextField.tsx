@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { isProfileFormError, MAX_NAME_LENGTH, type ProfileFormValues } from '@/domain/profile';
+import { isOneOf } from '@/domain/isOneOf';
+import { MAX_NAME_LENGTH, PROFILE_FIELDS, PROFILE_FORM_ERRORS, type ProfileField } from '@/domain/profile';
 import type { ProfileForm } from '@/hooks/useProfileForm';
-
-export type ProfileField = keyof ProfileFormValues;
 
 export interface ProfileFieldsProps {
   form: ProfileForm;
@@ -17,20 +16,24 @@ type ProfileTextFieldProps = ProfileFieldsProps & Omit<TextFieldProps, 'label'> 
 /** An error shows only once the user has left the field or submitted the form. */
 function getVisibleError(form: ProfileForm, field: ProfileField) {
   const error = form.errors[field];
-  return form.touched[field] && isProfileFormError(error) ? error : null;
+  return form.touched[field] && isOneOf(PROFILE_FORM_ERRORS, error) ? error : null;
 }
 
 export function ProfileTextField({ form, focusedField, field, ...props }: ProfileTextFieldProps) {
   const { t } = useTranslation();
+  const nextField = PROFILE_FIELDS[PROFILE_FIELDS.indexOf(field) + 1];
   return (
     <TextField
+      ref={(input) => form.registerInput(field, input)}
       label={t(`profile.${field}`)}
       placeholder={t(`profile.placeholders.${field}`)}
       value={form.values[field]}
       isInvalid={getVisibleError(form, field) !== null}
       autoFocus={field === focusedField}
       autoComplete="off"
-      returnKeyType="done"
+      returnKeyType={nextField ? 'next' : 'done'}
+      submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={() => nextField && form.focusField(nextField)}
       onChangeText={(text) => form.setFieldValue(field, text)}
       onBlur={() => form.setFieldTouched(field)}
       {...props}

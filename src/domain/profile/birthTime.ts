@@ -1,5 +1,5 @@
 import type { TimeOfDay } from '../time';
-import { normalizeTypedText, replaceKanjiNumerals } from './typedText';
+import { normalizeTypedText, replaceKanjiNumerals } from '../typedInput';
 
 const AM_PATTERN = /^(?:午前|a\.?m\.?)|(?:午前|a\.?m\.?)$/;
 const PM_PATTERN = /^(?:午後|p\.?m\.?)|(?:午後|p\.?m\.?)$/;

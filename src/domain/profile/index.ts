@@ -1,7 +1,6 @@
-export { parseBirthDate } from './birthDate';
-export { formatBirthTime, parseBirthTime } from './birthTime';
-export { MAX_NAME_LENGTH, normalizeName, normalizeNameReading } from './name';
-export { formatPostalCode, normalizePostalCode, parsePostalCode } from './postalCode';
+export { parseBirthTime } from './birthTime';
+export { MAX_NAME_LENGTH } from './name';
+export { formatPostalCode, normalizePostalCode, parsePostalCode, POSTAL_CODE_LENGTH } from './postalCode';
 export * from './profile';
 export * from './profileForm';
 export * from './profileSchema';

@@ -1,4 +1,4 @@
-import { normalizeTypedText } from './typedText';
+import { normalizeTypedText } from '../typedInput';
 
 export const POSTAL_CODE_LENGTH = 7;
 

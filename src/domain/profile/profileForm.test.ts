@@ -1,7 +1,12 @@
 import { findMunicipalityByPostalCode } from '@/services/municipalities';
 
 import { EMPTY_PROFILE } from './profile';
-import { createProfile, getProfileFormValues, type ProfileFormValues } from './profileForm';
+import {
+  clearProfileFields,
+  createProfile,
+  getProfileFormValues,
+  type ProfileFormValues,
+} from './profileForm';
 import type { Profile } from './types';
 
 const TYPED_VALUES: ProfileFormValues = {
@@ -78,5 +83,15 @@ describe('getProfileFormValues', () => {
   it('gives values that save as the same profile', () => {
     const profile = createProfileWithExactPoint();
     expect(submitForm(getProfileFormValues(profile), profile)).toEqual(profile);
+  });
+});
+
+describe('clearProfileFields', () => {
+  it('keeps the other fields', () => {
+    expect(clearProfileFields(TYPED_VALUES, ['givenName'])).toEqual({ ...TYPED_VALUES, givenName: '' });
+  });
+
+  it('clears the birth time with the birth date', () => {
+    expect(clearProfileFields(TYPED_VALUES, ['birthDate'])).toMatchObject({ birthDate: '', birthTime: '' });
   });
 });

@@ -1,20 +1,23 @@
-import { parseBirthDate } from './birthDate';
+import { formatTypedDate, normalizeTypedText, parseTypedDate } from '../typedInput';
 import { formatBirthTime, parseBirthTime } from './birthTime';
 import { normalizeName, normalizeNameReading } from './name';
 import { formatPostalCode, normalizePostalCode, parsePostalCode } from './postalCode';
-import { normalizeTypedText } from './typedText';
 import type { Home, Municipality, Person, Profile } from './types';
 
+/** In the order in which the form shows them. */
+export const PROFILE_FIELDS = [
+  'postalCode',
+  'birthDate',
+  'birthTime',
+  'familyName',
+  'givenName',
+  'familyNameKana',
+  'givenNameKana',
+] as const;
+export type ProfileField = (typeof PROFILE_FIELDS)[number];
+
 /** Each field as typed; an empty string means that it is not set. */
-export interface ProfileFormValues {
-  postalCode: string;
-  birthDate: string;
-  birthTime: string;
-  familyName: string;
-  givenName: string;
-  familyNameKana: string;
-  givenNameKana: string;
-}
+export type ProfileFormValues = Record<ProfileField, string>;
 
 /** @param postalCode Seven digits. */
 export type MunicipalityLookup = (postalCode: string) => Municipality | null;
@@ -27,7 +30,7 @@ export interface CreateProfileOptions {
 export function getProfileFormValues({ home, person }: Profile): ProfileFormValues {
   return {
     postalCode: home ? formatPostalCode(home.postalCode) : '',
-    birthDate: person.birthDate?.replace(/-/g, '/') ?? '',
+    birthDate: person.birthDate ? formatTypedDate(person.birthDate) : '',
     birthTime: person.birthTime ? formatBirthTime(person.birthTime) : '',
     familyName: person.familyName ?? '',
     givenName: person.givenName ?? '',
@@ -36,14 +39,25 @@ export function getProfileFormValues({ home, person }: Profile): ProfileFormValu
   };
 }
 
+/** Empties `fields`. A birth time is invalid without its date, so it is emptied with the date. */
+export function clearProfileFields(
+  values: ProfileFormValues,
+  fields: readonly ProfileField[],
+): ProfileFormValues {
+  const clearedValues = { ...values };
+  for (const field of fields) clearedValues[field] = '';
+  if (fields.includes('birthDate')) clearedValues.birthTime = '';
+  return clearedValues;
+}
+
 /** The message omits the field's value, since no profile value may reach a log. */
-function createFieldError(field: keyof ProfileFormValues): RangeError {
+function createFieldError(field: ProfileField): RangeError {
   return new RangeError(`values.${field} is invalid; validate values with createProfileSchema first`);
 }
 
 function parseOptionalField<Value>(
   values: ProfileFormValues,
-  field: keyof ProfileFormValues,
+  field: ProfileField,
   parseText: (text: string) => Value | null,
 ): Value | null {
   if (normalizeTypedText(values[field]) === '') return null;
@@ -65,7 +79,7 @@ function createHome(text: string, { previousProfile, findMunicipality }: CreateP
 
 function createPerson(values: ProfileFormValues): Person {
   return {
-    birthDate: parseOptionalField(values, 'birthDate', parseBirthDate),
+    birthDate: parseOptionalField(values, 'birthDate', parseTypedDate),
     birthTime: parseOptionalField(values, 'birthTime', parseBirthTime),
     familyName: normalizeName(values.familyName) || null,
     givenName: normalizeName(values.givenName) || null,

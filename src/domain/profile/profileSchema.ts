@@ -1,14 +1,13 @@
 import { object, string, type ObjectSchema } from 'yup';
 
 import type { IsoDate } from '../time';
-import { validateBirthDate } from './birthDate';
+import { normalizeTypedText, validateTypedDate, type TypedDateError } from '../typedInput';
 import { parseBirthTime } from './birthTime';
 import { isKanaReading, isNameTooLong, normalizeName, normalizeNameReading } from './name';
 import { normalizePostalCode, validatePostalCode } from './postalCode';
 import type { MunicipalityLookup, ProfileFormValues } from './profileForm';
-import { normalizeTypedText } from './typedText';
 
-export const MIN_BIRTH_DATE: IsoDate = '1900-01-01';
+const MIN_BIRTH_DATE: IsoDate = '1900-01-01';
 
 /** The schema's messages. The locales hold a sentence for each. */
 export const PROFILE_FORM_ERRORS = [
@@ -30,14 +29,15 @@ export const PROFILE_FORM_ERRORS = [
 
 export type ProfileFormError = (typeof PROFILE_FORM_ERRORS)[number];
 
+const BIRTH_DATE_ERRORS: Record<TypedDateError, ProfileFormError> = {
+  unrecognized: 'birthDateUnrecognized',
+  impossible: 'birthDateImpossible',
+  outsideEra: 'birthDateOutsideEra',
+};
+
 export interface ProfileSchemaOptions {
   today: IsoDate;
   findMunicipality: MunicipalityLookup;
-}
-
-/** Narrows a Formik error, which is typed as any string. */
-export function isProfileFormError(message: unknown): message is ProfileFormError {
-  return PROFILE_FORM_ERRORS.some((error) => error === message);
 }
 
 function getPostalCodeError(text: string, findMunicipality: MunicipalityLookup): ProfileFormError | null {
@@ -49,8 +49,8 @@ function getPostalCodeError(text: string, findMunicipality: MunicipalityLookup):
 
 function getBirthDateError(text: string, today: IsoDate): ProfileFormError | null {
   if (normalizeTypedText(text) === '') return null;
-  const result = validateBirthDate(text);
-  if (!result.isValid) return result.error;
+  const result = validateTypedDate(text);
+  if (!result.isValid) return BIRTH_DATE_ERRORS[result.error];
   if (result.date > today) return 'birthDateInFuture';
   return result.date < MIN_BIRTH_DATE ? 'birthDateTooEarly' : null;
 }

@@ -14,7 +14,7 @@ it.each([
   ['', '2026/3/5', 'startDate', 'unrecognized'],
   ['2026/3/5', '4/1', 'endDate', 'unrecognized'],
   ['2026/2/30', '2026/3/5', 'startDate', 'impossible'],
-  ['平成32年1月1日', '2020/3/5', 'startDate', 'impossible'],
+  ['平成32年1月1日', '2020/3/5', 'startDate', 'outsideEra'],
   ['1599/12/31', '1600/3/5', 'startDate', 'unsupported'],
   ['2200/3/5', '2201/1/1', 'endDate', 'unsupported'],
   ['2026/3/5', '2026/3/4', 'endDate', 'endBeforeStart'],

@@ -5,4 +5,9 @@ export const onboarding: typeof ja = {
   start: 'Get started',
   skip: 'Skip for now',
   postalCodeMissing: 'Enter a postal code, or choose “Skip for now”.',
+  skipInvalid: {
+    title: 'Discard the entries with errors?',
+    message: 'Everything else will be saved. You can add the rest later in Settings.',
+    confirm: 'Discard and continue',
+  },
 };

@@ -2,9 +2,9 @@ import { ERA_START_DATES, ERAS, getEraYear, type Era } from '../almanac';
 import { formatIsoDate, getDateParts, isRealDate, type DateParts, type IsoDate } from '../time';
 import { normalizeTypedText, replaceKanjiNumerals } from './typedText';
 
-export type BirthDateError = 'birthDateUnrecognized' | 'birthDateImpossible' | 'birthDateOutsideEra';
+export type TypedDateError = 'unrecognized' | 'impossible' | 'outsideEra';
 
-export type BirthDateResult = { isValid: true; date: IsoDate } | { isValid: false; error: BirthDateError };
+export type TypedDateResult = { isValid: true; date: IsoDate } | { isValid: false; error: TypedDateError };
 
 /** A date as it was written; `year` is Gregorian even when `era` is given. */
 interface WrittenDate extends DateParts {
@@ -73,23 +73,28 @@ function matchWrittenDate(text: string): WrittenDate | null {
 }
 
 /** Forms with two readings (5/6/1990, 90/5/17, 1990111) are unrecognised; none is guessed. */
-export function validateBirthDate(text: string): BirthDateResult {
+export function validateTypedDate(text: string): TypedDateResult {
   const writtenDate = matchWrittenDate(text);
-  if (!writtenDate) return { isValid: false, error: 'birthDateUnrecognized' };
+  if (!writtenDate) return { isValid: false, error: 'unrecognized' };
 
   const date = formatIsoDate(writtenDate);
-  if (!isRealDate(date)) return { isValid: false, error: 'birthDateImpossible' };
+  if (!isRealDate(date)) return { isValid: false, error: 'impossible' };
   if (writtenDate.era && getEraYear(date)?.era !== writtenDate.era) {
-    return { isValid: false, error: 'birthDateOutsideEra' };
+    return { isValid: false, error: 'outsideEra' };
   }
   return { isValid: true, date };
 }
 
 /**
  * The real date that `text` names, or `null`: 19900517, 1990/5/17, 1990年5月17日, 平成2年5月17日, H2.5.17 or
- * 17 May 1990. An era date must lie in its era. Future dates are the form's concern.
+ * 17 May 1990. An era date must lie in its era. The caller checks the date's range.
  */
-export function parseBirthDate(text: string): IsoDate | null {
-  const result = validateBirthDate(text);
+export function parseTypedDate(text: string): IsoDate | null {
+  const result = validateTypedDate(text);
   return result.isValid ? result.date : null;
+}
+
+/** `YYYY/MM/DD`, which `parseTypedDate` reads back. */
+export function formatTypedDate(date: IsoDate): string {
+  return date.replace(/-/g, '/');
 }

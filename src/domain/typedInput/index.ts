@@ -1,0 +1,2 @@
+export * from './typedDate';
+export * from './typedText';
