@@ -34,6 +34,15 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'search-monthPicker',
+    path: 'search',
+    profile: 'home',
+    async prepare(page, t) {
+      await openPeriod(page, t);
+      await pressButton(page, t('search.period.pickMonth.startDate'));
+    },
+  },
+  {
     name: 'search-filters',
     path: 'search',
     profile: 'full',

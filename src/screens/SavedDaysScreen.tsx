@@ -19,7 +19,8 @@ export function SavedDaysScreen({ navigation }: StackRouteProps<'SavedDays'>) {
   const isEmpty = savedDays.length === 0;
   const searchAction = {
     label: t('savedDays.findDay'),
-    onPress: () => navigation.navigate('LuckyDaySearch'),
+    // Returns to a search that is already open, with its choices.
+    onPress: () => navigation.navigate('LuckyDaySearch', undefined, { pop: true, merge: true }),
   };
 
   return (

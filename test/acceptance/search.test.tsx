@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp, type RenderAppOptions } from '@test/renderApp';
 
@@ -23,6 +23,12 @@ async function typePeriod(startText: string, endText: string): Promise<void> {
   await fillField('Start date', startText);
   await fillField('End date', endText);
   await pressControl('Show results');
+}
+
+/** By label, because the result cards behind the sheet also show month names as text. */
+async function pickMonth(pickerName: string, monthName: string): Promise<void> {
+  await pressControl(pickerName);
+  fireEvent.press(screen.getByLabelText(monthName));
 }
 
 describe('results', () => {
@@ -82,6 +88,16 @@ describe('results', () => {
     expect(screen.getByText(/^This is custom, not fact/)).toBeOnTheScreen();
     expect(screen.getByText('+6')).toBeOnTheScreen();
   });
+});
+
+it('keeps its choices over a visit to the saved days', async () => {
+  await openSearch();
+  await pressControl('Wallet or account', 'radio');
+  await pressControl('Saved days');
+
+  await pressControl('Find a lucky day');
+
+  expect(screen.getByRole('radio', { name: 'Wallet or account' })).toBeChecked();
 });
 
 describe('filters', () => {
@@ -175,6 +191,39 @@ describe('period', () => {
     await typePeriod('令和9年4月1日', '２０２７／６／３０');
 
     expect(await screen.findByText('1 April 2027 – 30 June 2027')).toBeOnTheScreen();
+  });
+
+  it('takes months that are tapped', async () => {
+    await openSearch();
+    await pressControl(/^Period/);
+
+    await pickMonth('Choose the first month', 'Apr');
+    await pickMonth('Choose the last month', 'Jun');
+    await pressControl('Show results');
+
+    expect(await screen.findByText('1 April 2026 – 30 June 2026')).toBeOnTheScreen();
+  });
+
+  it('asks before closing discards an invalid date', async () => {
+    await openSearch();
+    await pressControl(/^Period/);
+    await fillField('End date', '2026/6/31');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('End date')).toHaveDisplayValue('2026/6/31');
+  });
+
+  it('keeps the period when an invalid date is discarded', async () => {
+    await openSearch();
+    await pressControl(/^Period/);
+    await fillField('End date', '2026/6/31');
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    expect(screen.getByText('1 January 2026 – 31 December 2026')).toBeOnTheScreen();
   });
 
   it('applies typed dates when the sheet is closed', async () => {

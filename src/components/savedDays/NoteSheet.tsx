@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FieldGroup } from '@/components/ui/FieldGroup';
-import { InlineMessage } from '@/components/ui/InlineMessage';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { getNoteLength, MAX_NOTE_LENGTH, normalizeNote, type SavedDay } from '@/domain/savedDays';
 import { useAppDispatch } from '@/hooks/storeHooks';
@@ -14,7 +12,6 @@ import { useFormats } from '@/hooks/useFormats';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { showNotice } from '@/store/noticeSlice';
 import { saveDay } from '@/store/savedDaysSlice';
-import { SPACING } from '@/theme';
 
 /** Saves `day` with the note that the user types. A failed write leaves the sheet open with the text. */
 export function NoteSheet({ day, onClose }: { day: SavedDay; onClose(): void }) {
@@ -23,7 +20,6 @@ export function NoteSheet({ day, onClose }: { day: SavedDay; onClose(): void }) 
   const { formatDateWithWeekday } = useFormats();
   const [text, setText] = useState(day.note);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const note = normalizeNote(text);
   const noteLength = getNoteLength(text);
   const isTooLong = noteLength > MAX_NOTE_LENGTH;
@@ -37,33 +33,15 @@ export function NoteSheet({ day, onClose }: { day: SavedDay; onClose(): void }) 
     onClose();
   });
 
-  // Both branches render the same Sheet element, because iOS cannot present a modal while one dismisses.
-  if (isConfirmingDiscard) {
-    const resumeEditing = () => setIsConfirmingDiscard(false);
-    return (
-      <Sheet title={t('common.discard.title')} onClose={resumeEditing}>
-        <AppText color="textMuted">{t('common.discard.message')}</AppText>
-        <Button label={t('common.discard.confirm')} appearance="destructive" onPress={onClose} />
-        <Button label={t('savedDays.note.keepEditing')} appearance="secondary" onPress={resumeEditing} />
-      </Sheet>
-    );
-  }
+  const saveError = hasSaveFailed ? t('notice.saveFailed') : null;
 
   return (
-    <Sheet
+    <FormSheet
       title={formatDateWithWeekday(day.date)}
-      footer={
-        <View style={styles.footer}>
-          {isTooLong && (
-            <InlineMessage kind="error">
-              {t('savedDays.note.tooLong', { maxLength: MAX_NOTE_LENGTH })}
-            </InlineMessage>
-          )}
-          {hasSaveFailed && <InlineMessage kind="error">{t('notice.saveFailed')}</InlineMessage>}
-          <Button label={t('common.save')} disabled={isTooLong} onPress={submitNote} />
-        </View>
-      }
-      onClose={note === day.note ? onClose : () => setIsConfirmingDiscard(true)}
+      errorMessage={isTooLong ? t('savedDays.note.tooLong', { maxLength: MAX_NOTE_LENGTH }) : saveError}
+      submitButton={<Button label={t('common.save')} disabled={isTooLong} onPress={submitNote} />}
+      hasUnsavedText={note !== day.note}
+      onClose={onClose}
     >
       <FieldGroup label={t('savedDays.note.label', { maxLength: MAX_NOTE_LENGTH })}>
         <TextField
@@ -83,10 +61,6 @@ export function NoteSheet({ day, onClose }: { day: SavedDay; onClose(): void }) 
           {`${noteLength} / ${MAX_NOTE_LENGTH}`}
         </AppText>
       </FieldGroup>
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACING.gap },
-});

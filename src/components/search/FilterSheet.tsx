@@ -49,7 +49,7 @@ export function FilterSheet({ purpose, filters, onChange, onClose }: FilterSheet
   const toggleWeekday = (weekday: number) => {
     const weekdays = filters.weekdays.includes(weekday)
       ? filters.weekdays.filter((other) => other !== weekday)
-      : [...filters.weekdays, weekday].sort();
+      : WEEKDAY_ROWS.flat().filter((other) => other === weekday || filters.weekdays.includes(other));
     onChange({ ...filters, weekdays });
   };
   const openProfile = () => {

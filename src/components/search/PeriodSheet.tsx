@@ -1,24 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { MonthPicker } from '@/components/almanac/MonthPicker';
 import { Button } from '@/components/ui/Button';
-import { FieldGroup } from '@/components/ui/FieldGroup';
 import { ChipGroup, FilterChip } from '@/components/ui/FilterChip';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { InlineMessage } from '@/components/ui/InlineMessage';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
 import type { DateRange } from '@/domain/almanac';
-import { isSamePeriod, listQuickPeriods, validatePeriod, type PeriodField } from '@/domain/search';
+import {
+  formatPeriodTexts,
+  isSamePeriod,
+  listQuickPeriods,
+  setPeriodMonth,
+  validatePeriod,
+  validatePeriodDate,
+  type PeriodField,
+} from '@/domain/search';
+import { getDateParts } from '@/domain/time';
 import { SEARCH_LIMITS, useSearchErrorMessage } from '@/hooks/useSearchErrorMessage';
 import { useToday } from '@/hooks/useToday';
-import { SPACING } from '@/theme';
+
+import { PeriodDateField } from './PeriodDateField';
 
 const FIELDS: readonly PeriodField[] = ['startDate', 'endDate'];
-
-function formatFieldTexts({ startDate, endDate }: DateRange): Record<PeriodField, string> {
-  return { startDate: startDate.replace(/-/g, '/'), endDate: endDate.replace(/-/g, '/') };
-}
 
 interface PeriodSheetProps {
   period: DateRange;
@@ -26,13 +30,14 @@ interface PeriodSheetProps {
   onClose(): void;
 }
 
-/** However the sheet closes, valid dates apply; invalid ones leave `period` as it was. */
+/** However the sheet closes, valid dates apply; invalid ones are discarded only after a question. */
 export function PeriodSheet({ period, onChange, onClose }: PeriodSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
   const getErrorMessage = useSearchErrorMessage();
-  const [texts, setTexts] = useState(() => formatFieldTexts(period));
+  const [texts, setTexts] = useState(() => formatPeriodTexts(period));
   const [isTyping, setIsTyping] = useState(false);
+  const [pickerField, setPickerField] = useState<PeriodField | null>(null);
   const result = validatePeriod(texts);
   const failure = result.isValid || isTyping ? null : result;
 
@@ -42,16 +47,33 @@ export function PeriodSheet({ period, onChange, onClose }: PeriodSheetProps) {
   };
   const revealError = () => setIsTyping(false);
 
-  // The error stands in the footer, where neither the keyboard nor scrolling can hide it.
-  const footer = (
-    <View style={styles.footer}>
-      {failure && <InlineMessage kind="error">{getErrorMessage(failure.error)}</InlineMessage>}
-      <Button label={t('search.showResults')} onPress={result.isValid ? applyAndClose : revealError} />
-    </View>
-  );
+  // Both branches render the same FormSheet element, so that its modal stays mounted.
+  if (pickerField) {
+    const typedDate = validatePeriodDate(pickerField, texts[pickerField]);
+    return (
+      <FormSheet title={t(`search.period.pickMonth.${pickerField}`)} onClose={() => setPickerField(null)}>
+        <MonthPicker
+          selectedMonth={getDateParts(typedDate.isValid ? typedDate.date : period[pickerField])}
+          onSelect={(yearMonth) => {
+            setTexts(setPeriodMonth(texts, pickerField, yearMonth));
+            setPickerField(null);
+            revealError();
+          }}
+        />
+      </FormSheet>
+    );
+  }
 
   return (
-    <Sheet title={t('search.period.title')} footer={footer} onClose={applyAndClose}>
+    <FormSheet
+      title={t('search.period.title')}
+      errorMessage={failure && getErrorMessage(failure.error)}
+      submitButton={
+        <Button label={t('search.showResults')} onPress={result.isValid ? applyAndClose : revealError} />
+      }
+      hasUnsavedText={!result.isValid}
+      onClose={applyAndClose}
+    >
       <ChipGroup>
         {listQuickPeriods(today).map((quickPeriod) => (
           <FilterChip
@@ -59,34 +81,25 @@ export function PeriodSheet({ period, onChange, onClose }: PeriodSheetProps) {
             label={t(`search.period.quick.${quickPeriod.id}`)}
             role="radio"
             isSelected={result.isValid && isSamePeriod(result.period, quickPeriod)}
-            onPress={() => setTexts(formatFieldTexts(quickPeriod))}
+            onPress={() => setTexts(formatPeriodTexts(quickPeriod))}
           />
         ))}
       </ChipGroup>
       {FIELDS.map((field) => (
-        <FieldGroup key={field} label={t(`search.period.${field}`)}>
-          <TextField
-            label={t(`search.period.${field}`)}
-            placeholder={t('search.period.placeholder')}
-            value={texts[field]}
-            isInvalid={failure?.field === field}
-            autoComplete="off"
-            autoCorrect={false}
-            keyboardType="numbers-and-punctuation"
-            returnKeyType="done"
-            onChangeText={(text) => {
-              setTexts({ ...texts, [field]: text });
-              setIsTyping(true);
-            }}
-            onBlur={revealError}
-          />
-        </FieldGroup>
+        <PeriodDateField
+          key={field}
+          field={field}
+          value={texts[field]}
+          isInvalid={failure?.field === field}
+          onChangeText={(text) => {
+            setTexts({ ...texts, [field]: text });
+            setIsTyping(true);
+          }}
+          onBlur={revealError}
+          onOpenMonthPicker={() => setPickerField(field)}
+        />
       ))}
       <InlineMessage kind="info">{t('search.period.limits', SEARCH_LIMITS)}</InlineMessage>
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACING.gap },
-});

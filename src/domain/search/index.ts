@@ -1,6 +1,7 @@
 export { BUILDING_CHOKU } from './dayMarks';
 export * from './ids';
 export * from './monthHighlights';
+export * from './periodTexts';
 export {
   CAUTION_SCORE,
   getFavouredMarkScore,
