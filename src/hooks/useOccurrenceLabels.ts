@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { getOccurrenceStatus, type ArticleOccurrence, type OccurrenceStatus } from '@/domain/articles';
-import { countDaysBetween, type IsoDate } from '@/domain/time';
+import type { IsoDate } from '@/domain/time';
 
+import { useCountdownLabel } from './useCountdownLabel';
 import { useFormats } from './useFormats';
 
 interface OccurrenceLabels {
@@ -16,17 +17,16 @@ interface OccurrenceLabels {
 export function useOccurrenceLabels(occurrence: ArticleOccurrence, today: IsoDate): OccurrenceLabels {
   const { t } = useTranslation();
   const { formatMonthDayWithWeekday } = useFormats();
+  const getCountdownLabel = useCountdownLabel(today);
   const { date, endDate } = occurrence;
 
   const status = getOccurrenceStatus(occurrence, today);
-  const dayCount = countDaysBetween(today, date);
-  const countdown =
-    dayCount === 1 ? t('articles.status.tomorrow') : t('articles.status.countdown', { dayCount });
+  const hasStartedEarlier = status === 'past' || status === 'underWay';
   const start = formatMonthDayWithWeekday(date);
 
   return {
     status,
-    statusLabel: status === 'upcoming' ? countdown : t(`articles.status.${status}`),
+    statusLabel: hasStartedEarlier ? t(`articles.status.${status}`) : getCountdownLabel(date),
     dateLabel:
       endDate === undefined
         ? start

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ArticleContent } from '@/components/articles/ArticleContent';
 import { BadLinkScreen } from '@/components/faults/BadLinkScreen';
 import { Screen } from '@/components/ui/Screen';
-import { getUpcomingArticleYear, isArticleId } from '@/domain/articles';
+import { ARTICLE_IDS, getUpcomingArticleYear } from '@/domain/articles';
+import { isOneOf } from '@/domain/isOneOf';
 import { parseYear } from '@/domain/parseYear';
 import { MAX_YEAR, MIN_YEAR } from '@/domain/time';
 import { useToday } from '@/hooks/useToday';
@@ -14,7 +15,7 @@ export function ArticleScreen({ route }: StackRouteProps<'Article'>) {
   const today = useToday();
   const { articleId, year: yearText } = route.params;
 
-  if (!isArticleId(articleId)) return <BadLinkScreen message={t('articles.badLink.articleId')} />;
+  if (!isOneOf(ARTICLE_IDS, articleId)) return <BadLinkScreen message={t('articles.badLink.articleId')} />;
 
   // A query parameter that a link repeats arrives as an array.
   const year =

@@ -11,6 +11,22 @@ function openDayDetail(date: string) {
 
 afterEach(() => jest.restoreAllMocks());
 
+describe('Today', () => {
+  it('opens the day’s article', async () => {
+    await renderApp({ profile: 'skipped', now: '2025-02-02' });
+
+    await pressControl(/^Readings, Setsubun/);
+
+    expect(screen.getByRole('heading', { name: 'The lucky direction for 2025' })).toBeOnTheScreen();
+  });
+
+  it('has no link on a day without an article', async () => {
+    await renderApp({ profile: 'skipped', now: '2025-05-20' });
+
+    expect(screen.queryByRole('button', { name: LINK_NAME })).not.toBeOnTheScreen();
+  });
+});
+
 describe('Day Detail', () => {
   it('opens the day’s article for that day’s year', async () => {
     await openDayDetail('2025-02-02');

@@ -6,6 +6,7 @@ import { useLanguage } from '@/context/LanguageContext';
 import type { ArticleId } from '@/domain/articles';
 import { parseArticleMarkdown, type ArticleBlock } from '@/locales/articleMarkdown';
 import { getArticleBody } from '@/locales/articleTexts';
+import { stripRuby } from '@/locales/ruby';
 import { SPACING } from '@/theme';
 import type { ArticleTab } from '@/types/articleTexts';
 
@@ -17,17 +18,25 @@ export const ArticleText = memo(function ArticleText({
   articleId: ArticleId;
   tab: ArticleTab;
 }) {
-  const blocks = parseArticleMarkdown(getArticleBody(articleId, useLanguage())[tab]);
+  const markdown = getArticleBody(articleId, useLanguage())[tab];
+  // Many English tabs have no furigana, and need no room for it between their lines.
+  const hasFurigana = stripRuby(markdown) !== markdown;
   return (
     <View style={styles.text}>
-      {blocks.map((block) => (
-        <Block key={block.text} block={block} />
+      {parseArticleMarkdown(markdown).map((block) => (
+        <ArticleBlockText key={block.text} block={block} hasUniformLinePitch={hasFurigana} />
       ))}
     </View>
   );
 });
 
-function Block({ block }: { block: ArticleBlock }) {
+function ArticleBlockText({
+  block,
+  hasUniformLinePitch,
+}: {
+  block: ArticleBlock;
+  hasUniformLinePitch: boolean;
+}) {
   if (block.kind === 'subheading') {
     return (
       <RubyText variant="term" role="heading" style={styles.subheading}>
@@ -37,7 +46,7 @@ function Block({ block }: { block: ArticleBlock }) {
   }
 
   const paragraph = (
-    <RubyText variant="paragraph" hasUniformLinePitch>
+    <RubyText variant="paragraph" hasUniformLinePitch={hasUniformLinePitch}>
       {block.text}
     </RubyText>
   );
@@ -45,7 +54,13 @@ function Block({ block }: { block: ArticleBlock }) {
 
   return (
     <View style={styles.item}>
-      <RubyText variant="paragraph" color="accent" align="center" hasUniformLinePitch style={styles.marker}>
+      <RubyText
+        variant="paragraph"
+        color="accent"
+        align="center"
+        hasUniformLinePitch={hasUniformLinePitch}
+        style={styles.marker}
+      >
         {block.kind === 'numberedItem' ? String(block.itemNumber) : '•'}
       </RubyText>
       <View style={styles.itemText}>{paragraph}</View>

@@ -13,7 +13,7 @@ import { ArticleCover } from './ArticleCover';
 
 export function NextArticleCard({ today }: { today: IsoDate }) {
   const { t } = useTranslation();
-  const { occurrence } = getNextOccurrence(today);
+  const occurrence = getNextOccurrence(today);
   const { spokenText } = useArticleHeading(occurrence.articleId);
   const { statusLabel, dateLabel } = useOccurrenceLabels(occurrence, today);
   const openArticle = useOpenArticle();

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { IsoDate } from '@/domain/time';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useCountdownLabel } from '@/hooks/useCountdownLabel';
+import { useToday } from '@/hooks/useToday';
 import { deleteSavedDay, selectSavedDay } from '@/store/savedDaysSlice';
 import { SPACING } from '@/theme';
 
@@ -20,7 +21,7 @@ import { NoteSheet } from './NoteSheet';
 export function SavedDayCard({ date }: { date: IsoDate }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const getCountdownLabel = useCountdownLabel();
+  const getCountdownLabel = useCountdownLabel(useToday());
   const savedDay = useAppSelector((state) => selectSavedDay(state, date));
   const [openSheet, setOpenSheet] = useState<'note' | 'removal' | null>(null);
 

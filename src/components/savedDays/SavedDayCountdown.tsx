@@ -20,8 +20,9 @@ export function SavedDayCountdown() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateWithWeekday } = useFormats();
-  const getCountdownLabel = useCountdownLabel();
-  const { upcomingDays } = partitionSavedDays(useAppSelector(selectSavedDays), useToday());
+  const today = useToday();
+  const getCountdownLabel = useCountdownLabel(today);
+  const { upcomingDays } = partitionSavedDays(useAppSelector(selectSavedDays), today);
   const [nextDay] = upcomingDays;
   if (!nextDay) return null;
 

@@ -8,6 +8,7 @@ import { getDateParts } from '@/domain/time';
 import { useCountdownLabel } from '@/hooks/useCountdownLabel';
 import { useDayFormats } from '@/hooks/useDayFormats';
 import { useFormats } from '@/hooks/useFormats';
+import { useToday } from '@/hooks/useToday';
 import type { ColorToken } from '@/theme';
 
 interface SavedDayListProps {
@@ -21,7 +22,7 @@ export function SavedDayList({ title, days, countdownColor }: SavedDayListProps)
   const navigation = useNavigation();
   const { formatYear } = useFormats();
   const { formatDayMarks } = useDayFormats();
-  const getCountdownLabel = useCountdownLabel();
+  const getCountdownLabel = useCountdownLabel(useToday());
   if (days.length === 0) return null;
 
   return (

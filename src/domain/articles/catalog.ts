@@ -13,10 +13,6 @@ export const ARTICLE_IDS = [
 ] as const;
 export type ArticleId = (typeof ARTICLE_IDS)[number];
 
-export function isArticleId(value: unknown): value is ArticleId {
-  return ARTICLE_IDS.some((articleId) => articleId === value);
-}
-
 /** An article that is kept twice a year has two rules, in date order. */
 export const ARTICLE_DATE_RULES: Record<ArticleId, readonly DateRule[]> = {
   shogatsu: [{ kind: 'fixed', month: 1, day: 1, dayCount: 3 }],

@@ -1,4 +1,4 @@
-export { ARTICLE_IDS, type ArticleId, isArticleId } from './catalog';
+export { ARTICLE_IDS, type ArticleId } from './catalog';
 export * from './listing';
 export * from './occurrences';
 export * from './schedule';

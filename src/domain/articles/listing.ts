@@ -1,7 +1,6 @@
 import {
   addMonths,
   assertSupportedDate,
-  countDaysBetween,
   getDateParts,
   type IsoDate,
   isSupportedDate,
@@ -12,12 +11,6 @@ import { type ArticleOccurrence, getArticleOccurrences, getOccurrenceStatus } fr
 export interface ArticleMonth extends YearMonth {
   /** In date order. */
   occurrences: ArticleOccurrence[];
-}
-
-export interface NextOccurrence {
-  occurrence: ArticleOccurrence;
-  /** 0 when the occurrence starts today. */
-  daysUntil: number;
 }
 
 function getArticleMonth({ year, month }: YearMonth): ArticleMonth {
@@ -49,11 +42,11 @@ export function getCurrentArticleMonths(today: IsoDate): ArticleMonth[] {
 }
 
 /** The first occurrence that starts on or after `today`. Ōmisoka ends each year, so it is in the same year. */
-export function getNextOccurrence(today: IsoDate): NextOccurrence {
+export function getNextOccurrence(today: IsoDate): ArticleOccurrence {
   assertSupportedDate(today);
   const occurrence = getArticleOccurrences(getDateParts(today).year).find(({ date }) => date >= today);
   if (occurrence === undefined) {
     throw new RangeError(`no article starts between today "${today}" and the end of its year`);
   }
-  return { occurrence, daysUntil: countDaysBetween(today, occurrence.date) };
+  return occurrence;
 }

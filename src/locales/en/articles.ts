@@ -6,9 +6,6 @@ export const articles: typeof ja = {
   status: {
     past: 'Past',
     underWay: 'Under way',
-    today: 'Today',
-    tomorrow: 'Tomorrow',
-    countdown: 'In {{dayCount}} days',
   },
   period: '{{start}} – {{end}}',
   until: 'Until {{date}}',

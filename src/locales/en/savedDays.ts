@@ -10,13 +10,6 @@ export const savedDays: typeof ja = {
     message: 'Choose “Save this day” on any day’s page. Hiyori lists it here and counts down to it.',
   },
   findDay: 'Find a lucky day',
-  countdown: {
-    today: 'Today',
-    tomorrow: 'Tomorrow',
-    yesterday: 'Yesterday',
-    future: 'In {{dayCount}} days',
-    past: '{{dayCount}} days ago',
-  },
   save: 'Save this day',
   saved: 'Saved day',
   editNote: 'Edit note',
@@ -25,7 +18,6 @@ export const savedDays: typeof ja = {
     name: 'Note',
     placeholder: 'e.g. Register our marriage',
     tooLong: 'A note can have up to {{maxLength}} characters.',
-    keepEditing: 'Keep editing',
   },
   remove: {
     label: 'Remove saved day',

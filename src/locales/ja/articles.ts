@@ -4,9 +4,6 @@ export const articles = {
   status: {
     past: '終了',
     underWay: '期間中',
-    today: '今日',
-    tomorrow: '明日',
-    countdown: 'あと{{dayCount}}日',
   },
   period: '{{start}}〜{{end}}',
   until: '{{date}}まで',

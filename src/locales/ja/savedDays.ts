@@ -8,13 +8,6 @@ export const savedDays = {
     message: '日付のページで「この日を保存する」を押すと、ここに並び、当日までの日数を数えます。',
   },
   findDay: '吉日を探す',
-  countdown: {
-    today: '今日',
-    tomorrow: '明日',
-    yesterday: '昨日',
-    future: 'あと{{dayCount}}日',
-    past: '{{dayCount}}日前',
-  },
   save: 'この日を保存する',
   saved: '保存した日',
   editNote: 'メモを編集する',
@@ -23,7 +16,6 @@ export const savedDays = {
     name: 'メモ',
     placeholder: '例 婚姻届を出す',
     tooLong: 'メモは{{maxLength}}文字までです。',
-    keepEditing: '入力に戻る',
   },
   remove: {
     label: '保存をやめる',
