@@ -73,13 +73,28 @@ test('a vertical drag on the grid scrolls and keeps the month', async ({ page })
   await expect(page.getByRole('heading', { name: 'Best days in July' })).toBeInViewport();
 });
 
-for (const [language, fontScale] of [
-  ['en', 1],
-  ['en', 2],
-  ['ja', 2],
+for (const [width, expectedName] of [
+  [390, 'Butsumetsu'],
+  [320, 'Butsu.'],
 ] as const) {
-  test(`no cell text is cut at 320 points in ${language} at text scale ${fontScale}`, async ({ page }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
+  test(`the longest rokuyō reads ${expectedName} at ${width} points`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 568 });
+    await openApp(page, { path: 'calendar', profile: 'home' });
+
+    await expect(page.getByRole('button', { name: /^14 July/ })).toContainText(expectedName);
+  });
+}
+
+for (const [width, language, fontScale] of [
+  [390, 'en', 1],
+  [320, 'en', 1],
+  [320, 'en', 2],
+  [320, 'ja', 2],
+] as const) {
+  test(`no cell text is cut at ${width} points in ${language} at text scale ${fontScale}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 568 });
     // May 2019 holds every rokuyō and the longest holiday names.
     await openApp(page, { path: 'calendar/2019-05', profile: 'home', language, fontScale });
     const cellTexts = page.getByRole('button', { name: /^(\d+ \w+|\d+月\d+日),/ }).locator('[dir]');

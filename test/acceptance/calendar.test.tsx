@@ -5,7 +5,6 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as monthGrid from '@/domain/monthGrid/monthGrid';
 import { openDeepLink } from '@test/openDeepLink';
 import { fillField, openDrawerEntry, pressControl, renderApp, type RenderAppOptions } from '@test/renderApp';
-import { waitForDeferredResults } from '@test/waitForDeferredResults';
 
 function renderCalendar(month = '2027-07', options?: RenderAppOptions) {
   return renderApp({ path: `calendar/${month}`, profile: 'home', ...options });
@@ -44,7 +43,6 @@ it('leads from a month of 2033 to a lunar date and rokuyō, offline', async () =
   await pressControl('Dec');
 
   await pressControl(/^22 December/);
-  await waitForDeferredResults();
 
   expect(screen.getByText('Leap month 11, day 1')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Rokuyō, Taian/)).toBeOnTheScreen();
@@ -68,6 +66,15 @@ describe('a cell', () => {
     expect(screen.getByLabelText(/^15 August/, { includeHiddenElements: true })).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^15 August/)).toBeNull();
   });
+});
+
+it('lets only the cells of the visible month take keyboard focus after a swipe', async () => {
+  await renderCalendar();
+
+  await swipePager(-400);
+
+  expect(screen.getByLabelText(/^15 August/)).toHaveProp('tabIndex', 0);
+  expect(screen.getByLabelText(/^15 July/, { includeHiddenElements: true })).toHaveProp('tabIndex', -1);
 });
 
 describe('the filter chips', () => {
@@ -211,7 +218,6 @@ describe('the best days', () => {
     await renderCalendar();
 
     await pressControl(/^Wed 14 July 2027/);
-    await waitForDeferredResults();
 
     expect(screen.getByRole('heading', { name: 'Wed 14 July' })).toBeOnTheScreen();
   });
@@ -230,7 +236,6 @@ it('opens the lucky-day search from the header', async () => {
 
   expect(await screen.findAllByLabelText(/^\w{3} \d+ \w+ 202\d, /)).not.toHaveLength(0);
   expect(screen.getByRole('heading', { name: 'Find a lucky day' })).toBeOnTheScreen();
-  await waitForDeferredResults();
 });
 
 it('opens the saved days from the header', async () => {

@@ -1,9 +1,8 @@
+import { use, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FlagDot } from '@/components/almanac/FlagDot';
-import { getDateColor } from '@/components/almanac/getDateColor';
-import { AppText, useFontStyle } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/context/ThemeContext';
@@ -11,8 +10,10 @@ import type { DayFilter, GridDay } from '@/domain/monthGrid';
 import { getDateParts, type IsoDate } from '@/domain/time';
 import { useAlmanacTerms } from '@/hooks/useAlmanacTerms';
 import { useFormats } from '@/hooks/useFormats';
-import { RADII, type ColorToken } from '@/theme';
+import { RADII } from '@/theme';
 
+import { DayValues } from './DayValues';
+import { PageVisibilityContext } from './PageVisibilityContext';
 import type { GridLayout } from './useGridLayout';
 
 interface DayCellProps {
@@ -44,7 +45,7 @@ export function DayCell({ day, layout, isToday, isSaved, matchingFilter, onPress
     .join(', ');
 
   return (
-    <Touchable label={label} style={styles.cell} onPress={() => onPress(day.date)}>
+    <CellButton label={label} onPress={() => onPress(day.date)}>
       {day.isInMonth ? (
         <DayValues day={day} layout={layout} matchingFilter={matchingFilter} />
       ) : (
@@ -58,70 +59,19 @@ export function DayCell({ day, layout, isToday, isSaved, matchingFilter, onPress
           <Icon name="bookmark" size={10} color="accent" />
         </View>
       )}
-    </Touchable>
+    </CellButton>
   );
 }
 
-function DayValues({ day, layout, matchingFilter }: Pick<DayCellProps, 'day' | 'layout' | 'matchingFilter'>) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { holidayShortLabels, solarTerms } = useAlmanacTerms();
-  const isTaian = day.rokuyo === 'taian';
-  const highlightColor = matchingFilter === 'taian' ? 'accent' : matchingFilter;
-
-  return (
-    <>
-      <View style={[styles.numeral, highlightColor && { backgroundColor: colors[highlightColor] }]}>
-        <AppText
-          variant="term"
-          color={highlightColor ? 'background' : getDateColor(day.date)}
-          maxScale={layout.numeralScale}
-        >
-          {getDateParts(day.date).day}
-        </AppText>
-      </View>
-      <AppText
-        variant={isTaian ? 'smallBold' : 'small'}
-        color={isTaian ? 'accent' : 'textMuted'}
-        maxScale={layout.rokuyoScale}
-        numberOfLines={1}
-      >
-        {t(`calendar.cell.rokuyo.${day.rokuyo}`)}
-      </AppText>
-      {day.flags.length > 0 && (
-        <View style={styles.dots}>
-          {day.flags.map((flag) => (
-            <FlagDot key={flag} flag={flag} size={7} />
-          ))}
-        </View>
-      )}
-      {day.holiday && <EventName name={holidayShortLabels[day.holiday]} color="accent" layout={layout} />}
-      {day.solarTerm && <EventName name={solarTerms[day.solarTerm].label} color="text" layout={layout} />}
-    </>
-  );
-}
-
-/** Tightly leaded, so that a holiday and a solar term fit in one cell. */
-function EventName({ name, color, layout }: { name: string; color: ColorToken; layout: GridLayout }) {
-  const { fontSize } = useFontStyle('small', layout.eventScale);
-  return (
-    <AppText
-      variant="small"
-      color={color}
-      maxScale={layout.eventScale}
-      numberOfLines={1}
-      style={{ lineHeight: fontSize + 2 }}
-    >
-      {name}
-    </AppText>
-  );
+/** Takes keyboard focus only on the page in view. */
+function CellButton(props: ComponentProps<typeof Touchable>) {
+  const isPageVisible = use(PageVisibilityContext);
+  return <Touchable tabIndex={isPageVisible ? 0 : -1} style={styles.cell} {...props} />;
 }
 
 const styles = StyleSheet.create({
   cell: { flex: 1, paddingTop: 3, borderRadius: RADII.input, alignItems: 'center' },
-  numeral: { minWidth: 28, paddingHorizontal: 2, borderRadius: RADII.pill, alignItems: 'center' },
   adjacent: { marginTop: 4 },
-  dots: { paddingVertical: 1, flexDirection: 'row', gap: 2 },
   todayOutline: { position: 'absolute', inset: 0, borderWidth: 1.5, borderRadius: RADII.input },
   bookmark: { position: 'absolute', top: 2, right: 1 },
 });

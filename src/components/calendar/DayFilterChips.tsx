@@ -19,7 +19,11 @@ interface DayFilterChipsProps {
 
 /** Also the legend of the grid's dots. */
 export function DayFilterChips({ yearMonth, filters, onChange }: DayFilterChipsProps) {
-  const getLabel = useDayMarkLabel();
+  const { t } = useTranslation();
+  const getMarkLabel = useDayMarkLabel();
+  // Two labels are shortened, so that the English chips fit two rows.
+  const getLabel = (filter: DayFilter) =>
+    filter === 'tigerDay' || filter === 'snakeDay' ? t(`calendar.chips.${filter}`) : getMarkLabel(filter);
 
   const toggleFilter = (toggledFilter: DayFilter) =>
     onChange(

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -17,6 +17,10 @@ import { SPACING } from '@/theme';
 
 import { MonthPickerSheet } from './MonthPickerSheet';
 
+/** At this window width and text scale, "September" and its traditional name fit beside the buttons. */
+const MIN_FULL_MONTH_WINDOW_WIDTH = 375;
+const MAX_MONTH_SCALE = 0.85;
+
 interface MonthBarProps {
   monthIndex: MonthIndex;
   currentMonthIndex: MonthIndex;
@@ -27,7 +31,8 @@ interface MonthBarProps {
 export function MonthBar({ monthIndex, currentMonthIndex, onChange }: MonthBarProps) {
   const { t } = useTranslation();
   const { monthNames } = useAlmanacTerms();
-  const { formatShortMonth, formatYear, formatYearMonth } = useFormats();
+  const { formatMonth, formatShortMonth, formatYear, formatYearMonth } = useFormats();
+  const hasRoomForFullMonth = useWindowDimensions().width >= MIN_FULL_MONTH_WINDOW_WIDTH;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const yearMonth = getYearMonth(monthIndex);
   const month = formatYearMonth(yearMonth);
@@ -50,7 +55,9 @@ export function MonthBar({ monthIndex, currentMonthIndex, onChange }: MonthBarPr
             <Icon name="chevron-down" size={14} color="textMuted" />
           </View>
           <View style={styles.month}>
-            <AppText variant="headline">{formatShortMonth(yearMonth.month)}</AppText>
+            <AppText variant="headline" maxScale={MAX_MONTH_SCALE}>
+              {(hasRoomForFullMonth ? formatMonth : formatShortMonth)(yearMonth.month)}
+            </AppText>
             <RubyText maxScale={1} variant="term">
               {monthNames[getMonthName(yearMonth.month)].ruby}
             </RubyText>

@@ -16,6 +16,7 @@ import type { IsoDate } from '@/domain/time';
 import { RADII } from '@/theme';
 
 import { MonthPage } from './MonthPage';
+import { PageVisibilityContext } from './PageVisibilityContext';
 import { useGridLayout } from './useGridLayout';
 import { usePagerGesture } from './usePagerGesture';
 import { WeekdayRow } from './WeekdayRow';
@@ -80,16 +81,13 @@ interface PageFrameProps {
   children: ReactNode;
 }
 
-/** Out of reach of screen readers and, where `inert` is supported, of keyboard focus. */
-const OFFSCREEN_PROPS = { 'aria-hidden': true, inert: true };
-
 function PageFrame({ index, position, pageWidth, isVisible, children }: PageFrameProps) {
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (index - position.get()) * pageWidth }],
   }));
   return (
-    <Animated.View style={[styles.page, offsetStyle]} {...(!isVisible && OFFSCREEN_PROPS)}>
-      {children}
+    <Animated.View style={[styles.page, offsetStyle]} aria-hidden={!isVisible}>
+      <PageVisibilityContext value={isVisible}>{children}</PageVisibilityContext>
     </Animated.View>
   );
 }

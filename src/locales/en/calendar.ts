@@ -10,13 +10,14 @@ export const calendar: typeof ja = {
   pickerTitle: 'Choose a month',
   firstMonth: 'The almanac begins with {{month}}.',
   lastMonth: 'The almanac ends with {{month}}.',
+  chips: { tigerDay: 'Tiger', snakeDay: 'Snake' },
   matchCount: 'Matching days in {{month}}: {{dayCount}}',
   noMatch: 'No matching days in {{month}}.',
   cell: {
     today: 'today',
     saved: 'saved',
     highlighted: 'highlighted',
-    rokuyo: {
+    shortRokuyo: {
       taian: 'Taian',
       shakko: 'Shakkō',
       sensho: 'Senshō',

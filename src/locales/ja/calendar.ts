@@ -8,14 +8,15 @@ export const calendar = {
   pickerTitle: '年月を選ぶ',
   firstMonth: '日和の暦は{{month}}から始まります。',
   lastMonth: '日和の暦は{{month}}までです。',
-  matchCount: '{{month}}に当てはまる日は{{dayCount}}件です。',
+  chips: { tigerDay: '寅の日', snakeDay: '巳の日' },
+  matchCount: '{{month}}は当てはまる日が{{dayCount}}日あります。',
   noMatch: '{{month}}に当てはまる日はありません。',
   cell: {
     today: '今日',
     saved: '保存した日',
     highlighted: '条件に一致',
     /** At most two Japanese or six Latin characters. */
-    rokuyo: {
+    shortRokuyo: {
       taian: '大安',
       shakko: '赤口',
       sensho: '先勝',
