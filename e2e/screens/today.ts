@@ -4,6 +4,7 @@ export const states: ScreenState[] = [
   { name: 'today-full', profile: 'full', saved: 'sample', calendar: 'events', ad: 'house' },
   { name: 'today-skipped', profile: 'skipped' },
   { name: 'today-holiday', now: '2027-05-03', profile: 'home', weather: 'pending', calendar: 'empty' },
+  { name: 'today-updating', now: '2026-09-23', profile: 'home', weather: 'pending', weatherCache: 'stale' },
   {
     name: 'today-offline',
     now: '2027-08-04',

@@ -1,5 +1,11 @@
+import { useServices } from '@/context/ServicesContext';
 import type { IsoDate } from '@/domain/time';
-import { getCurrentWeather, type CurrentWeather, type WeatherMunicipality } from '@/domain/weather';
+import {
+  getCurrentWeather,
+  isWeatherStale,
+  type CurrentWeather,
+  type WeatherMunicipality,
+} from '@/domain/weather';
 import {
   refreshWeather,
   selectIsWeatherCacheUnsaved,
@@ -14,6 +20,7 @@ export interface Weather {
   /** `null` unless the cache holds this date for this home. */
   current: CurrentWeather | null;
   isLoading: boolean;
+  isStale: boolean;
   hasFailed: boolean;
   isOnline: boolean;
   isCacheUnsaved: boolean;
@@ -21,6 +28,7 @@ export interface Weather {
 }
 
 export function useWeather(municipality: WeatherMunicipality, date: IsoDate): Weather {
+  const { clock } = useServices();
   const dispatch = useAppDispatch();
   const cache = useAppSelector(selectWeatherCache);
   const refresh = useAppSelector((state) => selectWeatherRefresh(state, municipality.code, date));
@@ -29,6 +37,7 @@ export function useWeather(municipality: WeatherMunicipality, date: IsoDate): We
     current: getCurrentWeather(cache, municipality.code, date),
     // Without a refresh, the focused screen is about to start one.
     isLoading: refresh?.isPending ?? true,
+    isStale: isWeatherStale(cache, municipality.code, clock.now()),
     hasFailed: refresh?.hasFailed ?? false,
     isOnline: useIsOnline(),
     isCacheUnsaved: useAppSelector(selectIsWeatherCacheUnsaved),

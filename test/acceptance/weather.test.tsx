@@ -23,6 +23,21 @@ describe('the cache', () => {
     expect(queryTokyoForecast()).toBeOnTheScreen();
   });
 
+  it('shows with "as of" while it is stale and the request is pending', async () => {
+    await renderApp({ profile: 'home', weatherCache: 'stale', weather: 'pending' });
+
+    expect(screen.getByText('Updating · as of 4:00')).toBeOnTheScreen();
+  });
+
+  it('shows without "as of" while it is fresh and the request is pending', async () => {
+    const app = await renderApp({ profile: 'home' });
+    app.weatherClient.mode = 'pending';
+
+    await app.relaunchApp();
+
+    expect(screen.queryByText(/as of/)).not.toBeOnTheScreen();
+  });
+
   it('shows with "as of" in airplane mode', async () => {
     await renderApp({ profile: 'home', weatherCache: 'stale', network: 'offline' });
 

@@ -15,6 +15,7 @@ import { useLanguage } from '@/context/LanguageContext';
 import type { Home } from '@/domain/profile';
 import type { IsoDate } from '@/domain/time';
 import type { CurrentWeather } from '@/domain/weather';
+import { useRelativeTimeFormat } from '@/hooks/useRelativeTimeFormat';
 import { useWeather } from '@/hooks/useWeather';
 import { useWeatherDayText } from '@/hooks/useWeatherDayText';
 import { SIZES, SPACING } from '@/theme';
@@ -22,17 +23,25 @@ import { SIZES, SPACING } from '@/theme';
 import { SunTimes } from './SunTimes';
 
 export function WeatherCard({ home, date }: { home: Home; date: IsoDate }) {
+  const { t } = useTranslation();
+  const formatTime = useRelativeTimeFormat(date);
   const weather = useWeather(home.municipality, date);
+  const { current, isLoading, isStale, isOnline, hasFailed } = weather;
+  // `CacheNotice` gives the cache's time when offline and after a failure.
+  const pendingNote =
+    current && isLoading && isStale && isOnline && !hasFailed
+      ? t('weather.asOfPending', { time: formatTime(new Date(current.cache.fetchedAt)) })
+      : undefined;
 
   return (
     <Card style={styles.card}>
-      {weather.current ? <ForecastButton {...weather.current} /> : <MissingWeather weather={weather} />}
+      {current ? <ForecastButton {...current} /> : <MissingWeather weather={weather} />}
       <CacheNotice weather={weather} />
       <View>
         <Divider />
         <View style={styles.footer}>
           <SunTimes home={home} date={date} />
-          {weather.current && <WeatherCredit />}
+          {current && <WeatherCredit note={pendingNote} />}
         </View>
       </View>
     </Card>

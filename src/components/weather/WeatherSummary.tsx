@@ -8,7 +8,7 @@ import { SIZES, SPACING } from '@/theme';
 import { WeatherIcon } from './WeatherIcon';
 
 /** With less room than this for the label, the temperatures move below it. */
-const MIN_LABEL_WIDTH_EM = 6;
+const MIN_LABEL_WIDTH_EM = 8;
 
 interface WeatherSummaryProps {
   day: WeatherDay;

@@ -9,6 +9,7 @@ export const weather: typeof ja = {
   unavailable: 'Weather unavailable',
   unavailableOffline: 'You are offline. It will update when you reconnect.',
   unavailableOnline: 'The download failed.',
+  asOfPending: 'Updating · as of {{time}}',
   asOfOffline: 'Offline. Forecast as of {{time}}.',
   asOfFailure: 'Could not update. Forecast as of {{time}}.',
   unsaved: 'This forecast could not be stored for offline use.',

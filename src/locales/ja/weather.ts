@@ -7,6 +7,7 @@ export const weather = {
   unavailable: '天気を取得できません',
   unavailableOffline: 'オフラインです。接続が戻ると更新します。',
   unavailableOnline: '予報を受信できませんでした。',
+  asOfPending: '{{time}}時点・更新中…',
   asOfOffline: 'オフラインです。{{time}}時点の予報です。',
   asOfFailure: '更新できませんでした。{{time}}時点の予報です。',
   unsaved: 'この予報は、オフライン用に保存できませんでした。',
