@@ -51,9 +51,14 @@ export async function flushPromises(): Promise<void> {
   await act(async () => {});
 }
 
-/** Waits for the computations that follow a paint; see `useDeferredResult`. */
-export async function waitForDeferredWork(): Promise<void> {
+async function waitForPaint(): Promise<void> {
   await act(() => new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
+}
+
+/** Waits for the content that `useDeferredValue` holds back, then for its `useDeferredResult` computations. */
+export async function waitForDeferredWork(): Promise<void> {
+  await waitForPaint();
+  await waitForPaint();
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {

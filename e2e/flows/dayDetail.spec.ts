@@ -67,3 +67,11 @@ test('the next day leads to its month in Calendar', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /^1 January, .*New Year/ })).toBeVisible();
 });
+
+test('the title shortens its month on a narrow screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp(page, { path: 'day/2033-09-23', profile: 'home' });
+
+  await expect(page.getByRole('heading', { name: 'Fri 23 Sep', exact: true })).toBeVisible();
+});

@@ -56,7 +56,7 @@ test('the almanac card keeps its height when the void period arrives', async ({ 
   // Holds back animation frames, and with them the deferred values, until the clock runs again.
   await page.clock.install();
   await openApp(page, { profile: 'home', now: '2026-03-04' });
-  await expect(page.getByText(/^23:5\d–tomorrow/)).toBeVisible();
+  await expect(page.getByText(/^23:5\d – tomorrow/)).toBeVisible();
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
   await page.evaluate(() => {
     window.fakes.clock.setTime(new Date('2026-03-05T07:00:00+09:00'));
@@ -68,6 +68,6 @@ test('the almanac card keeps its height when the void period arrives', async ({ 
 
   await page.clock.resume();
 
-  await expect(card.getByText(/^yesterday 23:5\d–today/)).toBeVisible();
+  await expect(card.getByText(/^yesterday 23:5\d – today/)).toBeVisible();
   expect(await card.boundingBox()).toEqual(expectedBox);
 });

@@ -34,13 +34,12 @@ export function useDayFormats() {
     const { choku, mansion, minorFlags } = getPrintedAlmanac(date);
     const holiday = getHoliday(date);
     const zassetsu = findZassetsu(date);
-    const lunarDateKey = day.isLeapMonth ? 'leapLunarDate' : 'lunarDate';
 
     const values: [AlmanacCategory, string | null][] = [
       ['holiday', holiday && terms.holidays[holiday].label],
       ['rokuyo', getMarkLabel(day.rokuyo)],
       ['selectedDay', formatList([...day.flags, ...minorFlags].map(getMarkLabel))],
-      ['lunarDate', t(`savedDays.almanacText.${lunarDateKey}`, { month: day.lunarMonth, day: day.lunarDay })],
+      ['lunarDate', terms.getLunarDateTerm(day).label],
       ['solarTerm', day.solarTerm && terms.solarTerms[day.solarTerm].label],
       ['microseason', terms.getMicroseasonTerm(getCurrentMicroseason(date).index).label],
       ['zassetsu', zassetsu && terms.zassetsu[zassetsu.id].label],

@@ -1,4 +1,4 @@
-import { DAY_FLAGS, MICROSEASON_COUNT } from '@/domain/almanac';
+import { DAY_FLAGS, getLunarDate, MICROSEASON_COUNT } from '@/domain/almanac';
 import { PILLARS } from '@/domain/sexagenary';
 import { LANGUAGES, type Language } from '@/types/language';
 import type { Term } from '@/types/term';
@@ -7,13 +7,16 @@ import { getAlmanacTerms } from './almanacTerms';
 import { parseRuby, stripRuby } from './ruby';
 
 const MICROSEASONS = Array.from({ length: MICROSEASON_COUNT }, (_, index) => index);
+const LEAP_LUNAR_DATE = getLunarDate('2033-12-22');
 
 function listTerms(language: Language): Term[] {
-  const { getPillarTerm, getMicroseasonTerm, holidayShortLabels, ...tables } = getAlmanacTerms(language);
+  const { getPillarTerm, getMicroseasonTerm, getLunarDateTerm, holidayShortLabels, ...tables } =
+    getAlmanacTerms(language);
   return [
     ...Object.values(tables).flatMap((table): Term[] => Object.values(table)),
     ...PILLARS.map(getPillarTerm),
     ...MICROSEASONS.map(getMicroseasonTerm),
+    getLunarDateTerm(LEAP_LUNAR_DATE),
   ];
 }
 
@@ -45,7 +48,7 @@ describe('getAlmanacTerms', () => {
     },
   );
 
-  it('labels the English filter chips briefly', () => {
+  it('keeps the English labels of the day flags short', () => {
     const labels = DAY_FLAGS.map((flag) => getAlmanacTerms('en').flags[flag].label);
     expect(labels).toEqual(['Tenshanichi', 'Ichiryū', 'Tiger day', 'Snake day', 'Fujōju', 'Sanrinbō']);
   });
@@ -64,6 +67,15 @@ describe('getMicroseasonTerm', () => {
     [71, '鶏始乳'],
   ])('names microseason %i %s', (microseason, expectedLabel) => {
     expect(getAlmanacTerms('ja').getMicroseasonTerm(microseason).label).toBe(expectedLabel);
+  });
+});
+
+describe('getLunarDateTerm', () => {
+  it.each([
+    ['ja', '閏11月1日'],
+    ['en', 'Leap month 11, day 1'],
+  ] as const)('marks a leap month in %s', (language, expectedLabel) => {
+    expect(getAlmanacTerms(language).getLunarDateTerm(LEAP_LUNAR_DATE).label).toBe(expectedLabel);
   });
 });
 

@@ -47,7 +47,7 @@ describe('describeGoodHours', () => {
     ['taian', 'The good hours are said to last all day.'],
     ['shakko', 'The good hours are said to run from about 11:00 to 13:00.'],
     ['tomobiki', 'The good hours are said to run until about 11:00 and from about 13:00.'],
-    ['butsumetsu', 'Custom names no good hours.'],
+    ['butsumetsu', 'No part of the day is held to be lucky.'],
   ] as const)('words the hours of %s', (rokuyo, expectedText) => {
     expect(getGlossary('en').describeGoodHours(ROKUYO_GOOD_HOURS[rokuyo])).toBe(expectedText);
   });

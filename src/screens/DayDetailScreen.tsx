@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { DayBar } from '@/components/dayDetail/DayBar';
 import { DayContent } from '@/components/dayDetail/DayContent';
+import { useDayTitleFormat } from '@/components/dayDetail/useDayTitleFormat';
 import { BadLinkScreen } from '@/components/faults/BadLinkScreen';
 import { AddToCalendarButton } from '@/components/savedDays/AddToCalendarButton';
 import { ShareDayButton } from '@/components/savedDays/ShareDayButton';
 import { Screen } from '@/components/ui/Screen';
 import { findDateError } from '@/domain/monthGrid';
 import { MAX_YEAR, MIN_YEAR } from '@/domain/time';
-import { useFormats } from '@/hooks/useFormats';
 import type { StackRouteProps } from '@/types/routes';
 
 export function DayDetailScreen({ route, navigation }: StackRouteProps<'DayDetail'>) {
   const { t } = useTranslation();
-  const { formatMonthDayWithWeekday } = useFormats();
+  const formatTitle = useDayTitleFormat();
   const { date } = route.params;
 
   const dateError = findDateError(date);
@@ -30,7 +30,7 @@ export function DayDetailScreen({ route, navigation }: StackRouteProps<'DayDetai
   );
 
   return (
-    <Screen header={{ title: formatMonthDayWithWeekday(date), leading: 'back', actions }}>
+    <Screen header={{ title: formatTitle(date), leading: 'back', actions }}>
       <DayContent date={date} />
       <DayBar date={date} onChange={(nextDate) => navigation.setParams({ date: nextDate })} />
     </Screen>

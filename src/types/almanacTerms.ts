@@ -3,6 +3,7 @@ import type {
   DayFlag,
   Era,
   Holiday,
+  LunarDate,
   Mansion,
   Microseason,
   MinorFlag,
@@ -66,6 +67,7 @@ export interface AlmanacTerms {
   seasons: Record<Season, Term>;
   doyo: Record<Season, Term>;
   zassetsu: Record<Zassetsu, Term>;
+  getLunarDateTerm: (lunarDate: LunarDate) => Term;
   monthNames: Record<MonthName, Term>;
   eras: Record<Era, Term>;
   moonPhases: Record<MoonPhase, Term>;

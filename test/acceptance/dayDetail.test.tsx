@@ -1,17 +1,15 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openDeepLink } from '@test/openDeepLink';
-import { pressControl, renderApp, type RenderAppOptions } from '@test/renderApp';
-import { waitForDeferredResults } from '@test/waitForDeferredResults';
+import { pressControl, renderApp, waitForDeferredWork, type RenderAppOptions } from '@test/renderApp';
 
 async function renderDay(date: string, options?: RenderAppOptions): Promise<void> {
   await renderApp({ path: `day/${date}`, profile: 'home', ...options });
-  await waitForDeferredResults();
 }
 
 async function openDayLink(date: string): Promise<void> {
   await openDeepLink(`day/${date}`);
-  await waitForDeferredResults();
+  await waitForDeferredWork();
 }
 
 describe('the link hiyori://day/2024-02-04', () => {
@@ -56,6 +54,12 @@ describe('furigana', () => {
     expect(screen.getAllByText('りっしゅん', { includeHiddenElements: true })).not.toHaveLength(0);
   });
 
+  it('leaves the romanised name of a term in English when off', async () => {
+    await renderDay('2027-07-14', { furigana: 'off' });
+
+    expect(screen.getByText('Butsumetsu · A day to keep quiet')).toBeOnTheScreen();
+  });
+
   it('hides them once it is switched off in Settings', async () => {
     await renderApp({ path: 'settings', profile: 'home', language: 'ja' });
     await pressControl('ふりがな', 'switch');
@@ -70,12 +74,13 @@ describe('furigana', () => {
 describe('the values', () => {
   it.each([
     ['2027-07-14', /^Day pillar, Kinoe-uma/],
-    ['2027-07-14', /^Lunar date, Month 6, day 11, 水無月$/],
+    ['2027-07-14', /^Lunar date, Month 6, day 11, Minazuki$/],
     ['2027-07-14', /^Era name, Reiwa 9$/],
     ['2027-07-14', /^Microseason, .*12 Jul – 17 Jul, Lotus flowers open/],
     ['2027-07-14', /^Sunrise, 4:36$/],
     ['2027-07-14', /^Moon age, 10\.0$/],
     ['2027-07-14', /^Void of course, 8:09 – 9:33$/],
+    ['2026-01-26', /^Void of course, 25 Jan 6:3\d – 26 Jan 3:0\d$/],
     ['2027-07-14', /^Hour pillar, Eve 23:00–1:00, Kinoe-ne$/],
     ['2027-07-14', /^Jushinichi/],
     ['2025-02-02', /^Seasonal marker, Setsubun, 2 Feb$/],
@@ -91,6 +96,12 @@ describe('the values', () => {
     await renderDay(date);
 
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+
+  it('name the animals of tenchūsatsu in English', async () => {
+    await renderDay('2027-08-20', { profile: 'birthDate' });
+
+    expect(screen.getByText('Monkey, Rooster')).toBeOnTheScreen();
   });
 
   it('give tenchūsatsu for the year, month and day', async () => {
@@ -126,7 +137,6 @@ describe('stepping through days', () => {
     await renderDay('2026-12-31');
 
     await pressControl('Next day');
-    await waitForDeferredResults();
 
     expect(screen.getByRole('heading', { name: 'Fri 1 January' })).toBeOnTheScreen();
     expect(screen.getByText('January 2027')).toBeOnTheScreen();
@@ -138,7 +148,7 @@ describe('stepping through days', () => {
     fireEvent.press(screen.getByLabelText('Next day'));
 
     expect(screen.getByLabelText('Void of course, Calculating…')).toBeOnTheScreen();
-    await waitForDeferredResults();
+    await waitForDeferredWork();
   });
 
   it('does not grow the stack', async () => {

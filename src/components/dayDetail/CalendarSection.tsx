@@ -10,6 +10,7 @@ import { useGlossary } from '@/hooks/useGlossary';
 import { useToday } from '@/hooks/useToday';
 import { getHolidayNote, getLunarDateNote } from '@/locales/explanations';
 
+import { getLabelMarkup } from './getLabelMarkup';
 import { ValueRow } from './ValueRow';
 
 export function CalendarSection({ day }: { day: CalendarDay }) {
@@ -19,7 +20,7 @@ export function CalendarSection({ day }: { day: CalendarDay }) {
   const glossary = useGlossary();
   const { formatEraYear } = useFormats();
   const today = useToday();
-  const { date, lunarMonth, lunarDay, isLeapMonth, rokuyo, monthName } = day;
+  const { date, lunarMonth, rokuyo, monthName } = day;
   const holiday = getHoliday(date);
   const eraYear = getEraYear(date);
   const eraYearText = formatEraYear(date);
@@ -44,11 +45,8 @@ export function CalendarSection({ day }: { day: CalendarDay }) {
         <ValueRow
           topic={{ kind: 'lunarDate' }}
           category="lunarDate"
-          value={t(`dayDetail.calendar.${isLeapMonth ? 'leapLunarDate' : 'lunarDate'}`, {
-            lunarMonth,
-            lunarDay,
-          })}
-          detail={terms.monthNames[getMonthName(lunarMonth)].ruby}
+          value={terms.getLunarDateTerm(day)}
+          detail={getLabelMarkup(terms.monthNames[getMonthName(lunarMonth)])}
           caveat={getLunarDateNote(language, date)}
         />
         <ValueRow topic={{ kind: 'monthName' }} category="monthName" value={terms.monthNames[monthName]} />

@@ -7,7 +7,6 @@ import { useTheme } from '@/context/ThemeContext';
 import type { CalendarDay } from '@/domain/almanac';
 import { useAlmanacTerms } from '@/hooks/useAlmanacTerms';
 
-import { getCategoryMarkup } from './getCategoryMarkup';
 import { TermButton } from './TermButton';
 
 const PILLAR_KINDS = ['yearPillar', 'monthPillar', 'dayPillar'] as const;
@@ -29,9 +28,9 @@ export function PillarsCard({ day }: { day: CalendarDay }) {
             labelParts={[categories[kind].label, term.label, term.gloss]}
             style={[styles.pillar, index > 0 && { borderLeftWidth: 1, borderColor: colors.surfaceRaised }]}
           >
-            <RubyText variant="small" color="textMuted" maxScale={MAX_TEXT_SCALE} style={styles.category}>
-              {getCategoryMarkup(categories[kind])}
-            </RubyText>
+            <AppText variant="small" color="textMuted" maxScale={MAX_TEXT_SCALE} style={styles.category}>
+              {categories[kind].label}
+            </AppText>
             <RubyText
               variant="headline"
               color={kind === 'dayPillar' ? 'accent' : 'text'}

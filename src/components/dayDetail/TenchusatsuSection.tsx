@@ -37,7 +37,7 @@ export function TenchusatsuSection({ date }: { date: IsoDate }) {
             branchTerms
               ? {
                   ruby: branchTerms.map(({ ruby }) => ruby).join('・'),
-                  label: formatList(branchTerms.map(({ label }) => label)),
+                  label: formatList(branchTerms.map(({ gloss, label }) => gloss ?? label)),
                 }
               : t('dayDetail.tenchusatsu.unknown')
           }

@@ -12,7 +12,7 @@ import type { IsoDate } from '@/domain/time';
 import { explainTerm, type Topic } from '@/locales/explanations';
 
 import { CaveatText } from './CaveatText';
-import { getCategoryMarkup } from './getCategoryMarkup';
+import { getLabelMarkup } from './getLabelMarkup';
 
 interface TermSheetProps {
   date: IsoDate;
@@ -47,7 +47,7 @@ export function TermSheet({ date, topic, onClose }: TermSheetProps) {
       </Card>
       {note !== null && <CaveatText>{note}</CaveatText>}
       {category !== null && background !== null && (
-        <Section title={t('dayDetail.sheet.background', { category: getCategoryMarkup(category) })}>
+        <Section title={t('dayDetail.sheet.background', { category: getLabelMarkup(category) })}>
           <RubyText variant="paragraph" color="textMuted">
             {background}
           </RubyText>

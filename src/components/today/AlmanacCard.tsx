@@ -41,7 +41,7 @@ function usePeriodLabels(day: CalendarDay): string[] {
 }
 
 export function AlmanacCard({ calendarDay }: { calendarDay: CalendarDay }) {
-  const { date, flags, lunarMonth, lunarDay, isLeapMonth } = calendarDay;
+  const { date, flags } = calendarDay;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const terms = useAlmanacTerms();
@@ -55,10 +55,7 @@ export function AlmanacCard({ calendarDay }: { calendarDay: CalendarDay }) {
   const dayPillar = terms.getPillarTerm(calendarDay.dayPillar);
   const moonPhase = terms.moonPhases[moon.phase].label;
   const moonAge = { label: terms.categories.moonAge.label, text: moon.ageDays.toFixed(1) };
-  const lunarDate = t(isLeapMonth ? 'today.leapLunarDate' : 'today.lunarDate', {
-    month: lunarMonth,
-    day: lunarDay,
-  });
+  const lunarDate = t('today.lunarDate', { date: terms.getLunarDateTerm(calendarDay).label.toLowerCase() });
   const accessibilityLabel = [
     t('today.almanac'),
     solarTerm.label,
@@ -89,14 +86,11 @@ export function AlmanacCard({ calendarDay }: { calendarDay: CalendarDay }) {
             </RubyText>
           </View>
         </View>
-        <View style={styles.row}>
-          <View style={isStacked ? styles.moonRow : styles.moon}>
-            <MoonDrawing phaseDeg={moon.phaseDeg} size={50} />
-            <AppText variant="small" color="textMuted" align="center" style={styles.shrinkable}>
-              {moonPhase}
-            </AppText>
-          </View>
-          <Icon name="chevron-forward" size={18} color="textMuted" />
+        <View style={isStacked ? styles.moonRow : styles.moon}>
+          <MoonDrawing phaseDeg={moon.phaseDeg} size={50} />
+          <AppText variant="small" color="textMuted" align="center" style={styles.shrinkable}>
+            {moonPhase}
+          </AppText>
         </View>
       </View>
       {flags.length + periodLabels.length > 0 && (
@@ -110,12 +104,15 @@ export function AlmanacCard({ calendarDay }: { calendarDay: CalendarDay }) {
         </TagGroup>
       )}
       <Divider />
-      <View style={styles.sky}>
-        <View style={isStacked ? styles.sky : styles.skyRow}>
-          <SkyValueText value={moonAge} isStacked={isStacked} />
-          <SkyValueText value={mercury} isStacked={isStacked} />
+      <View style={styles.row}>
+        <View style={[styles.sky, styles.flexible]}>
+          <View style={isStacked ? styles.sky : styles.skyRow}>
+            <SkyValueText value={moonAge} isStacked={isStacked} />
+            <SkyValueText value={mercury} isStacked={isStacked} />
+          </View>
+          <SkyValueText value={voidOfCourse} isStacked={isStacked} />
         </View>
-        <SkyValueText value={voidOfCourse} isStacked={isStacked} />
+        <Icon name="chevron-forward" size={18} color="textMuted" />
       </View>
     </PressableCard>
   );
@@ -129,7 +126,7 @@ const styles = StyleSheet.create({
   terms: { gap: 4 },
   termLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.gap },
   moon: { width: 84, alignItems: 'center', gap: 4 },
-  moonRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  moonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   sky: { gap: 4 },
   skyRow: { flexDirection: 'row', gap: SPACING.gutter },
 });

@@ -12,15 +12,18 @@ import { SPACING } from '@/theme';
 import { RokuyoSeal } from './RokuyoSeal';
 
 const NARROW_WINDOW_WIDTH = 360;
+/** A longer month is set smaller, so that its traditional name stays on its line. */
+const MAX_TITLE_MONTH_LENGTH = 5;
 /** The width of "September". With less room beside the day, the month moves below it. */
 const MONTH_WIDTH_EM = 5.4;
 
 export function DateHeader({ calendarDay: { date, monthName, rokuyo } }: { calendarDay: CalendarDay }) {
   const { formatDateWithWeekday, formatEraYear, formatMonth, formatWeekday } = useFormats();
   const { holidays, monthNames } = useAlmanacTerms();
-  const monthVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'term' : 'title';
-  const monthWidth = MONTH_WIDTH_EM * useFontStyle(monthVariant).fontSize;
   const { year, month, day } = getDateParts(date);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const monthVariant = isNarrow || formatMonth(month).length > MAX_TITLE_MONTH_LENGTH ? 'term' : 'title';
+  const monthWidth = MONTH_WIDTH_EM * useFontStyle(monthVariant).fontSize;
   const holiday = getHoliday(date);
   const dateColor = getDateColor(date);
 

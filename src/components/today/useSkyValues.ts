@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getVoidPeriods, isMercuryRetrograde, type VoidPeriod } from '@/domain/almanac';
-import { getJapanDate, type IsoDate } from '@/domain/time';
+import { getVoidPeriods, isMercuryRetrograde } from '@/domain/almanac';
+import type { IsoDate } from '@/domain/time';
 import { useDeferredResult } from '@/hooks/useDeferredResult';
-import { useRelativeTimeFormat } from '@/hooks/useRelativeTimeFormat';
+import { useRelativeDayFormat } from '@/hooks/useRelativeDayFormat';
+import { useVoidPeriodFormat } from '@/hooks/useVoidPeriodFormat';
 
 export interface SkyValue {
   label: string;
@@ -15,20 +16,13 @@ export interface SkyValue {
 
 export function useSkyValues(date: IsoDate): { mercury: SkyValue; voidOfCourse: SkyValue } {
   const { t } = useTranslation();
-  const formatTime = useRelativeTimeFormat(date);
+  const formatPeriod = useVoidPeriodFormat(date, useRelativeDayFormat(date));
   const sky = useDeferredResult(
     useCallback(
       () => ({ voidPeriods: getVoidPeriods(date), isRetrograde: isMercuryRetrograde(date) }),
       [date],
     ),
   );
-
-  const formatPeriod = ({ start, end }: VoidPeriod) => {
-    // "yesterday 5:47–10:43" would read as a period that ended yesterday.
-    const isTodayNamed = getJapanDate(start) !== date && getJapanDate(end) === date;
-    const endText = isTodayNamed ? t('today.todayAt', { time: formatTime(end) }) : formatTime(end);
-    return `${formatTime(start)}–${endText}`;
-  };
   const periods = sky?.voidPeriods.map(formatPeriod);
 
   return {
@@ -39,7 +33,7 @@ export function useSkyValues(date: IsoDate): { mercury: SkyValue; voidOfCourse: 
     },
     voidOfCourse: {
       label: t('today.voidOfCourse.label'),
-      text: periods && (periods.join(', ') || t('today.voidOfCourse.none')),
+      text: periods && (periods.join('\n') || t('today.voidOfCourse.none')),
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { dayDetail as ja } from '../ja/dayDetail';
 
 export const dayDetail: typeof ja = {
+  shortTitle: '{{weekday}} {{date}}',
   previousDay: { label: 'Previous day', shortLabel: 'Prev' },
   nextDay: { label: 'Next day', shortLabel: 'Next' },
   openMonth: 'See {{month}} in Calendar',
@@ -13,8 +14,6 @@ export const dayDetail: typeof ja = {
   },
   calendar: {
     title: 'Almanac',
-    lunarDate: 'Month {{lunarMonth}}, day {{lunarDay}}',
-    leapLunarDate: 'Leap month {{lunarMonth}}, day {{lunarDay}}',
   },
   season: {
     title: 'Seasons and periods',

@@ -33,8 +33,6 @@ export const savedDays: typeof ja = {
   },
   almanacText: {
     line: '{{label}}: {{value}}',
-    lunarDate: 'Month {{month}}, day {{day}}',
-    leapLunarDate: 'Leap month {{month}}, day {{day}}',
     signature: '— Hiyori',
   },
 };

@@ -1,4 +1,5 @@
 export const dayDetail = {
+  shortTitle: '{{date}}（{{weekday}}）',
   previousDay: { label: '前の日', shortLabel: '前の日' },
   nextDay: { label: '次の日', shortLabel: '次の日' },
   openMonth: '{{month}}をカレンダーで見る',
@@ -11,8 +12,6 @@ export const dayDetail = {
   },
   calendar: {
     title: '暦',
-    lunarDate: '{{lunarMonth}}月{{lunarDay}}日',
-    leapLunarDate: '{閏|うるう}{{lunarMonth}}月{{lunarDay}}日',
   },
   season: {
     title: '季節と期間',

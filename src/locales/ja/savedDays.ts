@@ -31,8 +31,6 @@ export const savedDays = {
   },
   almanacText: {
     line: '{{label}}：{{value}}',
-    lunarDate: '{{month}}月{{day}}日',
-    leapLunarDate: '閏{{month}}月{{day}}日',
     signature: '— 日和',
   },
 };

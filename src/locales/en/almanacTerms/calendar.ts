@@ -1,7 +1,12 @@
-import type { Era, MonthName, MoonPhase } from '@/domain/almanac';
+import type { Era, LunarDate, MonthName, MoonPhase } from '@/domain/almanac';
 import type { Term } from '@/types/term';
 
 import { createTerm, createTranslatedTerm } from './createTerm';
+
+export function getLunarDateTerm({ lunarMonth, lunarDay, isLeapMonth }: LunarDate): Term {
+  const label = `${isLeapMonth ? 'Leap month' : 'Month'} ${lunarMonth}, day ${lunarDay}`;
+  return { ruby: label, label };
+}
 
 export const monthNames: Record<MonthName, Term> = {
   mutsuki: createTerm('睦月', 'mutsuki', 'Month of gathering'),

@@ -1,6 +1,6 @@
 import type { AlmanacTerms } from '@/types/almanacTerms';
 
-import { eras, monthNames, moonPhases } from './calendar';
+import { eras, getLunarDateTerm, monthNames, moonPhases } from './calendar';
 import { categories } from './categories';
 import { choku, mansions, nineStars } from './cycles';
 import { holidays, holidayShortLabels } from './holidays';
@@ -19,6 +19,7 @@ export const almanacTerms: AlmanacTerms = {
   seasons,
   doyo,
   zassetsu,
+  getLunarDateTerm,
   monthNames,
   eras,
   moonPhases,

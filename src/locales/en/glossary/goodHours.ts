@@ -1,7 +1,7 @@
 import type { HourRange } from '@/domain/almanac';
 
 export function describeGoodHours(goodHours: readonly HourRange[]): string {
-  if (goodHours.length === 0) return 'Custom names no good hours.';
+  if (goodHours.length === 0) return 'No part of the day is held to be lucky.';
   if (goodHours.some(({ startHour, endHour }) => endHour - startHour === 24))
     return 'The good hours are said to last all day.';
   const phrases = goodHours.map(({ startHour, endHour }) => {

@@ -1,7 +1,11 @@
-import type { Era, MonthName, MoonPhase } from '@/domain/almanac';
+import type { Era, LunarDate, MonthName, MoonPhase } from '@/domain/almanac';
 import type { Term } from '@/types/term';
 
 import { createTerm } from './createTerm';
+
+export function getLunarDateTerm({ lunarMonth, lunarDay, isLeapMonth }: LunarDate): Term {
+  return createTerm(`${isLeapMonth ? '{閏|うるう}' : ''}${lunarMonth}月${lunarDay}日`);
+}
 
 export const monthNames: Record<MonthName, Term> = {
   mutsuki: createTerm('{睦月|むつき}'),
