@@ -1,51 +1,39 @@
-import type * as AppleLibrary from '@react-native-ai/apple';
-import { Platform } from 'react-native';
+import type { AppleFoundationModels } from '@react-native-ai/apple';
+import { TurboModuleRegistry } from 'react-native';
 
-import { stripRuby } from '@/locales/ruby';
+import type * as AppleModel from './appleModel';
+import type { FortuneWriter } from './FortuneWriter';
 
-import { fortuneTextSchema } from './fortuneReading';
-import { getFortuneTexts } from './fortuneTexts';
-import { DAILY_SECTIONS, type FortuneWriter } from './FortuneWriter';
-import { addFurigana, mapParagraphs } from './generatedText';
-import { createPrompt } from './prompt';
+const MODEL_MODULE_NAME = 'NativeAppleLLM';
+/** `@react-native-ai/apple` also requires these when it is evaluated, although Hiyori calls none of them. */
+const OTHER_MODULE_NAMES = [
+  'NativeAppleEmbeddings',
+  'NativeAppleSpeech',
+  'NativeAppleTranscription',
+  'NativeAppleUtils',
+];
 
-/** The JSON Schema of `FortuneText`, to which the model's decoding is constrained. */
-const RESPONSE_SCHEMA = {
-  type: 'object',
-  title: 'FortuneText',
-  properties: {
-    nature: { type: 'array', items: { type: 'string' }, minItems: 1, maxItems: 6 },
-    ...Object.fromEntries(DAILY_SECTIONS.map((section) => [section, { type: 'string' }])),
-  },
-  required: ['nature', ...DAILY_SECTIONS],
-};
-
-/** The prompt and the response share a context of 4,096 tokens. */
-const MAX_RESPONSE_TOKENS = 1800;
-
-/** Importing the library throws where its native module is missing, which includes all of Android. */
-function loadModel(): typeof AppleLibrary.AppleFoundationModels {
-  const library: typeof AppleLibrary = require('@react-native-ai/apple');
-  return library.AppleFoundationModels;
+/**
+ * Asks the native modules, because the library throws on evaluation where one is missing, as on Android,
+ * and Metro reports an exception of a lazy `require` as a fatal error that the caller cannot catch.
+ */
+function isModelAvailable(): boolean {
+  const modelModule = TurboModuleRegistry.get<typeof AppleFoundationModels>(MODEL_MODULE_NAME);
+  if (!modelModule?.isAvailable()) return false;
+  return OTHER_MODULE_NAMES.every((name) => TurboModuleRegistry.get(name));
 }
 
-/** Apple's on-device model. It cannot cancel a structured generation, so `write` ignores its signal. */
+/**
+ * Apple's on-device model. It cannot cancel a structured generation, so `write` ignores its signal.
+ * The writer is created at start-up; the library and the prompts are evaluated by the first `write`.
+ */
 export function createAppleFortuneWriter(): FortuneWriter {
   return {
-    isAvailable: () => Platform.OS === 'ios' && loadModel().isAvailable(),
+    isAvailable: isModelAvailable,
 
-    async write(inputs, { language }) {
-      const prompt = createPrompt(inputs, language);
-      const parts = await loadModel().generateText(
-        [
-          { role: 'system', content: getFortuneTexts(language).prompt.instructions },
-          { role: 'user', content: stripRuby(prompt) },
-        ],
-        { schema: RESPONSE_SCHEMA, maxTokens: MAX_RESPONSE_TOKENS },
-      );
-      const json = parts.map((part) => (part.type === 'text' ? part.text : '')).join('');
-      const text = await fortuneTextSchema.validate(JSON.parse(json));
-      return mapParagraphs(text, (paragraph) => addFurigana(paragraph, prompt));
+    write(inputs, { language }) {
+      const { generateAppleText }: typeof AppleModel = require('@/services/fortune/appleModel');
+      return generateAppleText(inputs, language);
     },
   };
 }
