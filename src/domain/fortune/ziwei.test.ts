@@ -127,12 +127,16 @@ describe('against iztro', () => {
     }));
   }
 
-  it('places every palace, star and transformation alike on 1,000 charts', () => {
+  // 1,000 charts in ten tests, because iztro needs tens of milliseconds a chart and the timeout is per test.
+  const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+  const CHARTS_PER_SEED = 100;
+
+  it.each(SEEDS)('places every palace, star and transformation alike on the charts of seed %i', (seed) => {
     const epochDays = fc.noBias(
       fc.integer({ min: getEpochDay('1901-01-01'), max: getEpochDay('2040-12-31') }),
     );
     fc.assert(
-      fc.property(epochDays, fc.integer({ min: 0, max: 11 }), (epochDay, hourIndex) => {
+      fc.property(epochDays, fc.noBias(fc.integer({ min: 0, max: 11 })), (epochDay, hourIndex) => {
         const reference = astro.bySolar(getDateOfEpochDay(epochDay), hourIndex, '女', true, 'ja-JP');
         // iztro converts through the Chinese calendar, so both sides start from the lunar date that it reports.
         const { isLeap, ...lunarDate } = reference.rawDates.lunarDate;
@@ -143,7 +147,7 @@ describe('against iztro', () => {
         });
         expect(describePlacement(placement)).toEqual(describeIztroChart(reference));
       }),
-      { seed: 5, numRuns: 1000 },
+      { seed, numRuns: CHARTS_PER_SEED },
     );
   });
 });

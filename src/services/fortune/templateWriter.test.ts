@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { FORTUNE_METHODS, type FortuneInputs, type FortuneSubject } from '@/domain/fortune';
-import { addDays, getDateOfEpochDay, getEpochDay, getJapanDate } from '@/domain/time';
+import { addDays, getDateOfEpochDay, getEpochDay } from '@/domain/time';
 import { stripRuby } from '@/locales/ruby';
 import { LANGUAGES } from '@/types/language';
 import { FORTUNE_SUBJECT } from '@test/fortuneSubject';
@@ -14,6 +14,8 @@ import { getInputRows } from './inputRows';
 import { writeSummary, writeTeaser, writeTemplateText } from './templateWriter';
 
 const DATE = '2027-01-10';
+/** Later than today, so that the seeded cases cover every birth date without reading the clock. */
+const LAST_DATE = '2060-12-31';
 const UNFILLED_PATTERN = /undefined|null|NaN|\[object|[{}|$]|\s\s|^\s|\s$|^$/;
 
 function createDateArbitrary(firstDate: string, lastDate: string) {
@@ -26,7 +28,7 @@ const nameArbitrary = fc.option(
   fc.string({ unit: fc.constantFrom(...'一山田佐藤鷹橋花さくらミ'), minLength: 1, maxLength: 4 }),
 );
 const subjectArbitrary: fc.Arbitrary<FortuneSubject> = fc.record({
-  birthDate: createDateArbitrary('1900-01-01', getJapanDate(new Date())),
+  birthDate: createDateArbitrary('1900-01-01', LAST_DATE),
   birthTime: fc.option(fc.record({ hour: fc.nat(23), minute: fc.nat(59) }), { freq: 3 }),
   familyName: nameArbitrary,
   givenName: nameArbitrary,
@@ -45,9 +47,9 @@ describe.each(LANGUAGES)('in %s', (language) => {
   const countCharacters = (inputs: FortuneInputs) =>
     stripRuby(listParagraphs(writeTemplateText(inputs, language)).join('')).length;
 
-  it('writes complete text and rows for any birth from 1900 to today', () => {
+  it('writes complete text and rows for any birth from 1900 to 2060', () => {
     fc.assert(
-      fc.property(subjectArbitrary, createDateArbitrary('2025-01-01', '2060-12-31'), (subject, date) => {
+      fc.property(subjectArbitrary, createDateArbitrary('2025-01-01', LAST_DATE), (subject, date) => {
         for (const inputs of listInputs(subject, date)) {
           const text = writeTemplateText(inputs, language);
           const strings = listStrings([text, getInputRows(inputs, language)]).map(stripRuby);
