@@ -10,7 +10,7 @@ import {
 
 /** What a day is about, in the order of the twelve astrological houses. */
 // prettier-ignore
-export const DAILY_THEMES = [
+const DAILY_THEMES = [
   'self', 'resources', 'conversation', 'home', 'play', 'action',
   'partnership', 'study', 'exploration', 'duty', 'friends', 'rest',
 ] as const;

@@ -1,31 +1,20 @@
 import { getCyclicItem, getModulo } from '../cycle';
-import { BRANCHES, STEMS, type Branch, type Stem } from '../sexagenary';
+import { STEMS, type Branch, type Stem } from '../sexagenary';
 import { FIVE_ELEMENTS, type ElementCounts, type FiveElement } from './identifiers';
 
 export type ElementRelation = 'equal' | 'generating' | 'controlling';
 
-/** From 子. */
-const BRANCH_ELEMENTS: readonly FiveElement[] = [
-  '水',
-  '土',
-  '木',
-  '木',
-  '土',
-  '火',
-  '火',
-  '土',
-  '金',
-  '金',
-  '土',
-  '水',
-];
+// prettier-ignore
+const BRANCH_ELEMENTS: Record<Branch, FiveElement> = {
+  子: '水', 丑: '土', 寅: '木', 卯: '木', 辰: '土', 巳: '火', 午: '火', 未: '土', 申: '金', 酉: '金', 戌: '土', 亥: '水',
+};
 
 export function getStemElement(stem: Stem): FiveElement {
   return getCyclicItem(FIVE_ELEMENTS, Math.floor(STEMS.indexOf(stem) / 2));
 }
 
 export function getBranchElement(branch: Branch): FiveElement {
-  return getCyclicItem(BRANCH_ELEMENTS, BRANCHES.indexOf(branch));
+  return BRANCH_ELEMENTS[branch];
 }
 
 export function isYangStem(stem: Stem): boolean {

@@ -120,6 +120,5 @@ export const LIFE_PATH_NUMBERS = [...PERSONAL_NUMBERS, 11, 22, 33] as const;
 export type LifePathNumber = (typeof LIFE_PATH_NUMBERS)[number];
 
 /** 天格, 人格, 地格, 外格 and 総格. */
-export const NAME_TOTALS = ['heaven', 'person', 'earth', 'outer', 'whole'] as const;
-export type NameTotal = (typeof NAME_TOTALS)[number];
+export type NameTotal = 'heaven' | 'person' | 'earth' | 'outer' | 'whole';
 export type NameRating = 'favourable' | 'mixed' | 'care';

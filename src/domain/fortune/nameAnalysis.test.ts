@@ -57,6 +57,7 @@ it.each([
 it.each([
   ['half-width katakana', 'ｶﾞｸ', 'ガク'],
   ['a combining voicing mark', 'か\u3099く', 'がく'],
+  ['a separately typed voicing mark', 'か゛は゜', 'がぱ'],
   ['spaces', ' 山　田 ', '山田'],
   ['a variation selector', '辻\u{E0100}本', '辻本'],
 ])('counts a name with %s as its plain form', (_, typed, plain) => {

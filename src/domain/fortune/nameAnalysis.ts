@@ -1,4 +1,5 @@
 import { getCyclicItem } from '../cycle';
+import { normalizeName } from '../profile';
 import { STEMS, type Stem } from '../sexagenary';
 import { getElementRelation, getStemElement } from './elements';
 import type { FiveElement, NameRating, NameTotal } from './identifiers';
@@ -34,8 +35,8 @@ const MAX_RATED_TOTAL = 81;
 const ITERATION_MARK = '々';
 /** White space and variation selectors, which select a glyph and have no strokes of their own. */
 const STROKELESS_PATTERN = /\s|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g;
-/** Half-width and combining kana. Normalising kanji too would turn 神 (U+FA19, 10 strokes) into 神 (9). */
-const KANA_PATTERN = /[\u3041-\u30ff\uff66-\uff9f]+/g;
+/** Kana and their combining marks. Composing kanji too would turn 神 (U+FA19, 10 strokes) into 神 (9). */
+const KANA_PATTERN = /[\u3041-\u30ff]+/g;
 
 /** 天格 is inherited, and so is not rated. */
 export function rateNameTotal(total: number): NameRating {
@@ -62,8 +63,8 @@ function getTotalElement(total: number): FiveElement {
 }
 
 function splitCharacters(name: string | null): string[] {
-  const visibleText = (name ?? '').replace(STROKELESS_PATTERN, '');
-  return Array.from(visibleText.replace(KANA_PATTERN, (kana) => kana.normalize('NFKC')));
+  const visibleText = normalizeName(name ?? '').replace(STROKELESS_PATTERN, '');
+  return Array.from(visibleText.replace(KANA_PATTERN, (kana) => kana.normalize('NFC')));
 }
 
 function countCharacters(characters: string[], strokeTable: StrokeTable) {

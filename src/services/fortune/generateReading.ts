@@ -22,8 +22,8 @@ function getMutex(writer: FortuneWriter): Mutex {
   return mutex;
 }
 
-/** `null` when the writer is unavailable or fails, or when `signal` aborts before its turn. */
-async function writeInTurn(
+/** `null` when the writer is unavailable or fails, or when `signal` aborts before the mutex is acquired. */
+async function writeExclusively(
   writer: FortuneWriter,
   { inputs, language }: ReadingRequest,
   { signal, onWriteStart }: GenerationOptions,
@@ -55,7 +55,7 @@ async function writeWithTimeout(
   const timer = setTimeout(abort, GENERATION_TIMEOUT_MS);
   signal.addEventListener('abort', abort);
   try {
-    const text = writeInTurn(writer, request, { ...options, signal: controller.signal });
+    const text = writeExclusively(writer, request, { ...options, signal: controller.signal });
     return await Promise.race([text, aborted]);
   } finally {
     clearTimeout(timer);

@@ -25,19 +25,19 @@ import type { DailySection } from '../FortuneWriter';
 import type { Paragraph, TemplateContext } from './context';
 
 /** Today's theme for one method, with the sentences before and after the theme's overall line. */
-interface Day {
+interface DayDescription {
   focus: DailyFocus;
   introduction: string;
   remarks?: Paragraph;
 }
 
-export type TodayText = Record<DailySection, string> & Pick<Required<Day>, 'introduction' | 'remarks'>;
+type TodayText = Record<DailySection, string> & Pick<Required<DayDescription>, 'introduction' | 'remarks'>;
 
 function describeStarDay(
   { dayPillar, todayPillar }: Pick<FortuneValues, 'dayPillar' | 'todayPillar'>,
   starTerms: FortuneTerms['mainStars'],
   { phrases, themes, getPillarTerm }: TemplateContext,
-): Day {
+): DayDescription {
   const star = getMainStar(getStem(dayPillar), getStem(todayPillar));
   const focus = getMainStarFocus(star, todayPillar);
   return {
@@ -60,7 +60,10 @@ function describeDayElement(
   return getStrongElements(elementCounts).includes(element) ? [pillars.dayStems[stem].surplus] : [];
 }
 
-function describeCombinedDay(inputs: FortuneInputsByMethod['combined'], context: TemplateContext): Day {
+function describeCombinedDay(
+  inputs: FortuneInputsByMethod['combined'],
+  context: TemplateContext,
+): DayDescription {
   const { phrases, terms, themes } = context;
   const day = describeStarDay(inputs, terms.mainStars, context);
   const remarks = describeDayElement(inputs, context);
@@ -80,7 +83,7 @@ function describeMoonDay(
   birthSigns: BirthSigns,
   { todayMoonSign, todayPillar }: Pick<FortuneValues, 'todayMoonSign' | 'todayPillar'>,
   { phrases, terms, themes }: TemplateContext,
-): Day {
+): DayDescription {
   const birthSign = birthSigns.length === 1 ? birthSigns[0] : null;
   const focus = getMoonFocus(birthSign ?? 'aries', todayMoonSign, todayPillar);
   const birthSignTerm = birthSign === null ? null : terms.signs[birthSign];
@@ -97,7 +100,7 @@ function describeMoonDay(
 function describeNumberDay(
   { personalDay, todayPillar }: FortuneInputsByMethod['numerology'],
   { phrases, themes }: TemplateContext,
-): Day {
+): DayDescription {
   const focus = getPersonalDayFocus(personalDay, todayPillar);
   return { focus, introduction: phrases.introducePersonalDay(personalDay, themes[focus.theme].name) };
 }
@@ -105,7 +108,7 @@ function describeNumberDay(
 function describeNameDay(
   { personTotal, todayPillar }: FortuneInputsByMethod['nameAnalysis'],
   { phrases, themes, getPillarTerm }: TemplateContext,
-): Day {
+): DayDescription {
   const focus = getMainStarFocus(getMainStar(getTotalStem(personTotal), getStem(todayPillar)), todayPillar);
   return {
     focus,
@@ -116,7 +119,7 @@ function describeNameDay(
 function describeZiweiDay(
   { todayPalace, todayPillar }: FortuneInputsByMethod['ziwei'],
   { phrases, terms, themes, getPillarTerm }: TemplateContext,
-): Day {
+): DayDescription {
   const pillar = getPillarTerm(todayPillar);
   if (todayPalace === undefined) {
     const focus = getTransformationFocus(todayPillar);
@@ -133,7 +136,7 @@ function describeZiweiDay(
   };
 }
 
-function describeDay(inputs: FortuneInputs, context: TemplateContext): Day {
+function describeDay(inputs: FortuneInputs, context: TemplateContext): DayDescription {
   switch (inputs.method) {
     case 'combined':
       return describeCombinedDay(inputs, context);
