@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { EMPTY_PERSON, type Person, type Profile } from '@/domain/profile';
 import { fillField, openDrawerEntry, pressControl, renderApp } from '@test/renderApp';
@@ -110,6 +111,28 @@ it('names the stars of the selected palace', async () => {
   await pressControl('Career, Emperor, Treasurer, Musician', 'radio');
 
   expect(screen.getByText('the Musician')).toBeOnTheScreen();
+});
+
+it('shows the tenchūsatsu branches with the sanmeigaku chart', async () => {
+  await renderApp({ path: 'fortune/sanmeigaku', customProfile: createProfile({ birthDate: '1972-03-10' }) });
+
+  expect(await screen.findByText('辰, 巳')).toBeOnTheScreen();
+});
+
+describe('at twice the text size', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    [312, 11],
+    [432, 16.5],
+    [800, 22],
+  ])('in a window %i wide, sets a palace’s 11-point name at %d', async (width, fontSize) => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 900, scale: 2, fontScale: 2 });
+
+    await renderApp({ path: 'fortune/ziwei', profile: 'full', fontScale: 2 });
+
+    expect(await screen.findByText('Career')).toHaveStyle({ fontSize });
+  });
 });
 
 describe('with an incomplete profile', () => {

@@ -12,10 +12,8 @@ import { useFortuneColors } from '@/hooks/useFortuneColors';
 import { useFortuneTexts } from '@/hooks/useFortuneTexts';
 import { stripRuby } from '@/locales/ruby';
 import { getInputRows, writeSummary, type Fortune } from '@/services/fortune';
-import { SPACING } from '@/theme';
 
-import { ElementBars } from './charts/ElementBars';
-import { SanmeigakuGrid } from './charts/SanmeigakuGrid';
+import { SummaryCharts } from './charts/SummaryCharts';
 import { InputsTable } from './InputsTable';
 import { MethodTiles } from './MethodTiles';
 
@@ -37,20 +35,13 @@ export function FortuneOverview({ fortune }: { fortune: Fortune }) {
         onPress={() => navigation.navigate('FortuneReading', { method: 'combined' })}
       >
         <View style={styles.texts}>
-          <RubyText variant="caption" color={colors.fortune}>
+          <RubyText variant="caption" color={colors.fortune} align="left">
             {subtitle}
           </RubyText>
           <AppText variant="title">{title.label}</AppText>
           <RubyText variant="paragraph">{summary}</RubyText>
         </View>
-        <View style={styles.charts}>
-          <View style={styles.grid}>
-            <SanmeigakuGrid chart={fortune.charts.sanmeigaku} isCompact />
-          </View>
-          <View style={styles.bars}>
-            <ElementBars counts={elementCounts} isCompact />
-          </View>
-        </View>
+        <SummaryCharts charts={fortune.charts} />
         <View style={styles.link}>
           <AppText variant="captionBold" color={colors.fortune}>
             {t('fortune.readMore')}
@@ -68,8 +59,5 @@ export function FortuneOverview({ fortune }: { fortune: Fortune }) {
 
 const styles = StyleSheet.create({
   texts: { gap: 2 },
-  charts: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.gap },
-  grid: { flex: 5 },
-  bars: { flex: 3 },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
 });

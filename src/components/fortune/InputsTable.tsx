@@ -18,7 +18,7 @@ export function InputsTable({ rows }: { rows: InputRow[] }) {
       <ListCard>
         {rows.map(({ label, value }) => (
           <View key={label} style={styles.row}>
-            <RubyText variant="caption" color="textMuted">
+            <RubyText variant="caption" color="textMuted" align="left">
               {label}
             </RubyText>
             <RubyText variant={valueVariant} align="right" style={styles.value}>

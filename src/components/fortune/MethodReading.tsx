@@ -63,8 +63,12 @@ export function MethodReading({ method, fortune, date }: MethodReadingProps) {
       <Card backgroundColor={colors.fortuneSurface}>
         <View style={styles.heading}>
           {/* The header has the plain title; a title with a reading is repeated to show it. */}
-          {title.ruby !== title.label && <RubyText variant="term">{title.ruby}</RubyText>}
-          <RubyText variant="caption" color={colors.fortune}>
+          {title.ruby !== title.label && (
+            <RubyText variant="term" align="left">
+              {title.ruby}
+            </RubyText>
+          )}
+          <RubyText variant="caption" color={colors.fortune} align="left">
             {subtitle}
           </RubyText>
         </View>

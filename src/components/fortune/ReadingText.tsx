@@ -12,6 +12,7 @@ import { useFortuneColors } from '@/hooks/useFortuneColors';
 import { stripRuby } from '@/locales/ruby';
 import { DAILY_SECTIONS, type DailySection } from '@/services/fortune';
 import type { ReadingEntry } from '@/store/fortuneSlice';
+import { SPACING } from '@/theme';
 
 import { ReadingSource, ShowAiTextButton } from './ReadingSource';
 
@@ -22,13 +23,18 @@ const SECTION_ICONS: Record<DailySection, IconName> = {
   relationships: 'people-outline',
 };
 
+function hasRuby(markup: string): boolean {
+  return stripRuby(markup) !== markup;
+}
+
 /** Keeps the text that it first showed: when the AI's arrives, the reader chooses when to change to it. */
 export function ReadingText({ entry }: { entry: ReadingEntry }) {
   const { t } = useTranslation();
   const { formatMonthDay } = useFormats();
   const colors = useFortuneColors();
   const [{ text, source, date }, setVisibleReading] = useState(entry.reading);
-  const hasNatureRuby = text.nature.some((paragraph) => stripRuby(paragraph) !== paragraph);
+  const hasNatureRuby = text.nature.some(hasRuby);
+  const hasTodayRuby = DAILY_SECTIONS.some((section) => hasRuby(text[section]));
 
   return (
     <>
@@ -41,7 +47,7 @@ export function ReadingText({ entry }: { entry: ReadingEntry }) {
       {entry.status === 'saveFailed' && source === 'ai' && (
         <InlineMessage kind="info">{t('fortune.source.saveFailed')}</InlineMessage>
       )}
-      <Card backgroundColor={colors.fortuneSurface}>
+      <Card backgroundColor={colors.fortuneSurface} style={styles.card}>
         <AppText variant="term" role="heading">
           {t('fortune.nature')}
         </AppText>
@@ -51,7 +57,7 @@ export function ReadingText({ entry }: { entry: ReadingEntry }) {
           </RubyText>
         ))}
       </Card>
-      <Card backgroundColor={colors.fortuneSurface}>
+      <Card backgroundColor={colors.fortuneSurface} style={styles.card}>
         <AppText variant="term" role="heading">
           {t('fortune.today', { date: formatMonthDay(date) })}
         </AppText>
@@ -63,7 +69,9 @@ export function ReadingText({ entry }: { entry: ReadingEntry }) {
                 {t(`fortune.sections.${section}`)}
               </AppText>
             </View>
-            <RubyText variant="paragraph">{text[section]}</RubyText>
+            <RubyText variant="paragraph" hasUniformLinePitch={hasTodayRuby}>
+              {text[section]}
+            </RubyText>
           </View>
         ))}
       </Card>
@@ -72,6 +80,7 @@ export function ReadingText({ entry }: { entry: ReadingEntry }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.card },
   section: { gap: 2 },
   sectionHeading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

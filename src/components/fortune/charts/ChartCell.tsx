@@ -5,8 +5,6 @@ import { RubyText } from '@/components/ui/RubyText';
 import { useFortuneColors } from '@/hooks/useFortuneColors';
 import { RADII, type Color, type TextVariant } from '@/theme';
 
-/** Text in a chart's fixed grid does not grow; the table and the text below it carry its values, and do. */
-export const CHART_MAX_SCALE = 1;
 export const CELL_GAP = 4;
 
 export type CellEmphasis = 'strong' | 'normal' | 'faint';
@@ -24,6 +22,8 @@ export function useCellColors(): Record<CellEmphasis, Record<'background' | 'pri
 interface ChartCellProps {
   /** Ruby markup. */
   value: string;
+  /** From `useChartScale`. */
+  scale: number;
   heading?: string;
   caption?: string;
   emphasis?: CellEmphasis;
@@ -34,6 +34,7 @@ interface ChartCellProps {
 /** One value of a chart. Cells share their row equally. */
 export function ChartCell({
   value,
+  scale,
   heading,
   caption,
   emphasis = 'normal',
@@ -43,7 +44,7 @@ export function ChartCell({
   const { background, primary, secondary } = useCellColors()[emphasis];
   const renderNote = (text: string | undefined) =>
     text !== undefined && (
-      <AppText variant="small" color={secondary} align="center" maxScale={CHART_MAX_SCALE}>
+      <AppText variant="small" color={secondary} align="center" maxScale={scale}>
         {text}
       </AppText>
     );
@@ -51,13 +52,7 @@ export function ChartCell({
   return (
     <View style={[styles.cell, { backgroundColor: background }, style]}>
       {renderNote(heading)}
-      <RubyText
-        variant={variant}
-        color={primary}
-        readingColor={secondary}
-        align="center"
-        maxScale={CHART_MAX_SCALE}
-      >
+      <RubyText variant={variant} color={primary} readingColor={secondary} align="center" maxScale={scale}>
         {value}
       </RubyText>
       {renderNote(caption)}

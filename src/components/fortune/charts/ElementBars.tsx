@@ -5,8 +5,9 @@ import { FIVE_ELEMENTS, type ElementCounts } from '@/domain/fortune';
 import { useFortuneColors } from '@/hooks/useFortuneColors';
 import { useFortuneTexts } from '@/hooks/useFortuneTexts';
 
-import { CHART_MAX_SCALE } from './ChartCell';
+import { useChartScale } from './useChartScale';
 
+const MIN_WIDTH = 180;
 const EMPTY_BAR_HEIGHT = 3;
 const BAR_SIZES = { compact: { width: 14, maxHeight: 96 }, full: { width: 28, maxHeight: 64 } };
 
@@ -18,6 +19,7 @@ interface ElementBarsProps {
 
 export function ElementBars({ counts, isCompact }: ElementBarsProps) {
   const colors = useFortuneColors();
+  const scale = useChartScale(MIN_WIDTH);
   const { terms, inputs } = useFortuneTexts();
   const { width, maxHeight } = BAR_SIZES[isCompact ? 'compact' : 'full'];
   const maxCount = Math.max(...Object.values(counts));
@@ -34,15 +36,15 @@ export function ElementBars({ counts, isCompact }: ElementBarsProps) {
         const backgroundColor = count === 0 ? colors.fortuneRaised : colors.fortune;
         return (
           <View key={element} style={styles.column}>
-            <AppText variant="small" color="textMuted" maxScale={CHART_MAX_SCALE}>
+            <AppText variant="small" color="textMuted" maxScale={scale}>
               {count}
             </AppText>
             <View style={[styles.bar, { width, height, backgroundColor }]} />
-            <AppText variant="smallTerm" maxScale={CHART_MAX_SCALE}>
+            <AppText variant="smallTerm" maxScale={scale}>
               {element}
             </AppText>
             {!isCompact && gloss !== undefined && (
-              <AppText variant="small" color="textMuted" maxScale={CHART_MAX_SCALE}>
+              <AppText variant="small" color="textMuted" maxScale={scale}>
                 {gloss}
               </AppText>
             )}

@@ -11,6 +11,7 @@ import { PalaceDetail } from './PalaceDetail';
 import { PalaceGrid } from './PalaceGrid';
 import { PillarColumns } from './PillarColumns';
 import { SanmeigakuGrid } from './SanmeigakuGrid';
+import { TenchusatsuRow } from './TenchusatsuRow';
 import { TransformationTiles } from './TransformationTiles';
 import { ZodiacWheel } from './ZodiacWheel';
 
@@ -50,6 +51,7 @@ export function MethodChart({ method, fortune }: { method: FortuneMethod; fortun
       return (
         <>
           <SanmeigakuGrid chart={sanmeigaku} />
+          <TenchusatsuRow chart={sanmeigaku} />
           <AppText variant="caption" color="textMuted">
             {t('fortune.chart.energy')}
           </AppText>

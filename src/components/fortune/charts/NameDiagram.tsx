@@ -7,9 +7,11 @@ import { useFortuneColors } from '@/hooks/useFortuneColors';
 import { useFortuneTexts } from '@/hooks/useFortuneTexts';
 import { SPACING } from '@/theme';
 
-import { CHART_MAX_SCALE, ChartCell, gridStyles } from './ChartCell';
+import { ChartCell, gridStyles } from './ChartCell';
 import { getNameLayout, type NameRow, type RowSpan } from './getNameLayout';
+import { useChartScale } from './useChartScale';
 
+const MIN_WIDTH = 248;
 const ROW_HEIGHT = 60;
 /** Between two brackets that end on the same row. */
 const BRACKET_GAP = 8;
@@ -25,12 +27,13 @@ function useTotalTexts({ totals }: CountedName, name: NameTotal) {
 
 function CharacterRow({ character, strokeCount }: NameRow) {
   const { t } = useTranslation();
+  const scale = useChartScale(MIN_WIDTH);
   return (
-    <View style={styles.characterRow}>
+    <View style={[styles.characterRow, { height: ROW_HEIGHT * scale }]}>
       <AppText
         variant={character === null ? 'small' : 'headline'}
         color={character === null ? 'textMuted' : 'text'}
-        maxScale={CHART_MAX_SCALE}
+        maxScale={scale}
       >
         {character ?? t('fortune.chart.addedStroke')}
       </AppText>
@@ -38,7 +41,7 @@ function CharacterRow({ character, strokeCount }: NameRow) {
         aria-label={t('fortune.chart.strokeCount', { total: strokeCount })}
         variant="caption"
         color="textMuted"
-        maxScale={CHART_MAX_SCALE}
+        maxScale={scale}
       >
         {strokeCount}
       </AppText>
@@ -56,11 +59,13 @@ interface TotalBracketProps {
 function TotalBracket({ chart, name, span: { firstIndex, lastIndex }, side }: TotalBracketProps) {
   const colors = useFortuneColors();
   const { title, total, rating } = useTotalTexts(chart, name);
+  const scale = useChartScale(MIN_WIDTH);
+  const rowHeight = ROW_HEIGHT * scale;
   const isLeft = side === 'left';
-  const textProps = { align: isLeft ? 'right' : 'left', maxScale: CHART_MAX_SCALE } as const;
+  const textProps = { align: isLeft ? 'right' : 'left', maxScale: scale } as const;
   const bounds = {
-    top: (firstIndex + 0.5) * ROW_HEIGHT + BRACKET_GAP / 2,
-    height: (lastIndex - firstIndex) * ROW_HEIGHT - BRACKET_GAP,
+    top: (firstIndex + 0.5) * rowHeight + BRACKET_GAP / 2,
+    height: (lastIndex - firstIndex) * rowHeight - BRACKET_GAP,
   };
 
   return (
@@ -69,7 +74,7 @@ function TotalBracket({ chart, name, span: { firstIndex, lastIndex }, side }: To
       <View accessible style={gridStyles.equalShare}>
         <AppText {...textProps} variant="caption" color={colors.fortune}>
           {title}{' '}
-          <AppText variant="term" maxScale={CHART_MAX_SCALE}>
+          <AppText variant="term" maxScale={scale}>
             {total}
           </AppText>
         </AppText>
@@ -86,6 +91,7 @@ function TotalBracket({ chart, name, span: { firstIndex, lastIndex }, side }: To
 /** The name from top to bottom, with a bracket beside the characters of each total. */
 export function NameDiagram({ chart }: { chart: CountedName }) {
   const { rows, spans } = getNameLayout(chart);
+  const scale = useChartScale(MIN_WIDTH);
   const whole = useTotalTexts(chart, 'whole');
   return (
     <>
@@ -105,7 +111,13 @@ export function NameDiagram({ chart }: { chart: CountedName }) {
         </View>
       </View>
       <View style={gridStyles.row}>
-        <ChartCell heading={whole.title} value={String(whole.total)} caption={whole.rating} variant="title" />
+        <ChartCell
+          heading={whole.title}
+          value={String(whole.total)}
+          caption={whole.rating}
+          variant="title"
+          scale={scale}
+        />
       </View>
     </>
   );
@@ -113,7 +125,6 @@ export function NameDiagram({ chart }: { chart: CountedName }) {
 
 const styles = StyleSheet.create({
   characterRow: {
-    height: ROW_HEIGHT,
     paddingHorizontal: 2,
     flexDirection: 'row',
     alignItems: 'center',

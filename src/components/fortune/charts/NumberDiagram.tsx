@@ -8,7 +8,9 @@ import { useFortuneColors } from '@/hooks/useFortuneColors';
 import { useFortuneTexts } from '@/hooks/useFortuneTexts';
 
 import { ChartCell, gridStyles } from './ChartCell';
+import { useChartScale } from './useChartScale';
 
+const MIN_WIDTH = 210;
 const SIZE = 196;
 const RADIUS = 92;
 const PERIODS = ['year', 'month', 'day'] as const;
@@ -30,6 +32,7 @@ export function NumberDiagram({ lifePathNumber, personalNumbers }: NumberDiagram
   const { t } = useTranslation();
   const colors = useFortuneColors();
   const { labels } = useFortuneTexts().inputs;
+  const scale = useChartScale(MIN_WIDTH);
   const points = getStarPoints();
 
   return (
@@ -66,6 +69,7 @@ export function NumberDiagram({ lifePathNumber, personalNumbers }: NumberDiagram
             heading={t(`fortune.chart.personalNumbers.${period}`)}
             value={String(personalNumbers[period])}
             variant="title"
+            scale={scale}
           />
         ))}
       </View>

@@ -37,7 +37,7 @@ export function PalaceDetail({ placement, palace, isCompact }: PalaceDetailProps
   return (
     <View style={[styles.detail, { borderColor: colors.fortuneRaised }]}>
       <View style={styles.item}>
-        <RubyText variant="captionBold" color={colors.fortune}>
+        <RubyText variant="captionBold" color={colors.fortune} align="left">
           {inputs.formatTerm(terms.palaces[palace.name])}
         </RubyText>
         {palace.name === placement.bodyPalace.name && renderTag(stripRuby(inputs.labels.bodyPalace))}

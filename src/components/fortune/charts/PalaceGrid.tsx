@@ -11,9 +11,11 @@ import { useFormats } from '@/hooks/useFormats';
 import { useFortuneTexts } from '@/hooks/useFortuneTexts';
 import { RADII } from '@/theme';
 
-import { CELL_GAP, CHART_MAX_SCALE, useCellColors } from './ChartCell';
+import { CELL_GAP, useCellColors } from './ChartCell';
 import { PalaceDetail } from './PalaceDetail';
+import { useChartScale } from './useChartScale';
 
+const MIN_WIDTH = 240;
 const ROW_HEIGHT = 88;
 
 /** The traditional ring, clockwise from the top left of a 4 × 4 grid. */
@@ -35,17 +37,18 @@ const CELLS: readonly (readonly [branch: Branch, rowIndex: number, columnIndex: 
 interface PalaceCellProps {
   palace: Palace;
   isSelected: boolean;
+  scale: number;
   onPress(): void;
 }
 
-function PalaceCell({ palace, isSelected, onPress }: PalaceCellProps) {
+function PalaceCell({ palace, isSelected, scale, onPress }: PalaceCellProps) {
   const { formatList } = useFormats();
   const { terms } = useFortuneTexts();
   const { background, primary, secondary } = useCellColors()[isSelected ? 'strong' : 'normal'];
   const name = terms.palaces[palace.name].label;
   const minorStars = [...palace.auspiciousStars, ...palace.maleficStars];
   const starLabels = [...palace.majorStars, ...minorStars].map((star) => terms.ziweiStars[star].label);
-  const textProps = { align: 'center', maxScale: CHART_MAX_SCALE } as const;
+  const textProps = { align: 'center', maxScale: scale } as const;
 
   return (
     <Touchable
@@ -77,32 +80,38 @@ export function PalaceGrid({ placement }: { placement: ZiweiPlacement }) {
   const { t } = useTranslation();
   const { terms } = useFortuneTexts();
   const [selectedBranch, setSelectedBranch] = useState(getBranch(placement.lifePalace.pillar));
+  const scale = useChartScale(MIN_WIDTH);
+  const rowHeight = ROW_HEIGHT * scale;
   const bureau = terms.bureaus[placement.bureau.element];
 
   return (
     <>
-      <View role="radiogroup" style={styles.grid}>
+      <View role="radiogroup" style={[styles.grid, { height: 4 * rowHeight }]}>
         <View style={styles.center}>
-          <RubyText variant="title" align="center" maxScale={CHART_MAX_SCALE}>
+          <RubyText variant="title" align="center" maxScale={scale}>
             {bureau.ruby}
           </RubyText>
           {bureau.gloss !== undefined && (
-            <AppText variant="caption" maxScale={CHART_MAX_SCALE}>
+            <AppText variant="caption" align="center" maxScale={scale}>
               {bureau.gloss}
             </AppText>
           )}
-          <AppText variant="small" color="textMuted" align="center" maxScale={CHART_MAX_SCALE}>
+          <AppText variant="small" color="textMuted" align="center" maxScale={scale}>
             {t('fortune.chart.selectPalace')}
           </AppText>
         </View>
         {CELLS.map(([branch, rowIndex, columnIndex]) => (
           <View
             key={branch}
-            style={[styles.slot, { top: rowIndex * ROW_HEIGHT, left: `${columnIndex * 25}%` }]}
+            style={[
+              styles.slot,
+              { height: rowHeight, top: rowIndex * rowHeight, left: `${columnIndex * 25}%` },
+            ]}
           >
             <PalaceCell
               palace={getPalaceAt(placement, branch)}
               isSelected={branch === selectedBranch}
+              scale={scale}
               onPress={() => setSelectedBranch(branch)}
             />
           </View>
@@ -114,9 +123,9 @@ export function PalaceGrid({ placement }: { placement: ZiweiPlacement }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { height: 4 * ROW_HEIGHT, margin: -CELL_GAP / 2, alignItems: 'center', justifyContent: 'center' },
+  grid: { margin: -CELL_GAP / 2, alignItems: 'center', justifyContent: 'center' },
   center: { width: '44%', alignItems: 'center', gap: CELL_GAP },
-  slot: { position: 'absolute', width: '25%', height: ROW_HEIGHT, padding: CELL_GAP / 2 },
+  slot: { position: 'absolute', width: '25%', padding: CELL_GAP / 2 },
   cell: { flex: 1, paddingVertical: 5, borderRadius: RADII.input },
   majorStars: { flex: 1, justifyContent: 'center' },
 });

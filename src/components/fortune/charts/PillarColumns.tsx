@@ -8,14 +8,18 @@ import { useAlmanacTerms } from '@/hooks/useAlmanacTerms';
 import { useFortuneColors } from '@/hooks/useFortuneColors';
 import { useFortuneTexts } from '@/hooks/useFortuneTexts';
 
-import { CHART_MAX_SCALE, ChartCell, gridStyles } from './ChartCell';
+import { ChartCell, gridStyles } from './ChartCell';
+import { useChartScale } from './useChartScale';
 
+const MIN_WIDTH = 236;
+const COLUMN_HEIGHT = 196;
 const PILLAR_KEYS = ['year', 'month', 'day', 'hour'] as const;
 
 /** The day stem stands for the person, and is emphasised. */
 function PillarCells({ pillar, isDayPillar }: { pillar: Pillar; isDayPillar: boolean }) {
   const { stems, branches } = useAlmanacTerms();
   const { elements } = useFortuneTexts().terms;
+  const scale = useChartScale(MIN_WIDTH);
   const stem = getStem(pillar);
   const branch = getBranch(pillar);
   return (
@@ -24,12 +28,14 @@ function PillarCells({ pillar, isDayPillar }: { pillar: Pillar; isDayPillar: boo
         value={stems[stem].ruby}
         caption={elements[getStemElement(stem)].label}
         variant="headline"
+        scale={scale}
         emphasis={isDayPillar ? 'strong' : 'normal'}
       />
       <ChartCell
         value={branches[branch].ruby}
         caption={elements[getBranchElement(branch)].label}
         variant="headline"
+        scale={scale}
       />
     </>
   );
@@ -38,13 +44,17 @@ function PillarCells({ pillar, isDayPillar }: { pillar: Pillar; isDayPillar: boo
 export function PillarColumns({ pillars }: { pillars: FourPillars }) {
   const { t } = useTranslation();
   const colors = useFortuneColors();
+  const scale = useChartScale(MIN_WIDTH);
   return (
     <View style={gridStyles.row}>
       {PILLAR_KEYS.map((key) => {
         const pillar = pillars[key];
         return (
-          <View key={key} style={[gridStyles.equalShare, gridStyles.column, styles.column]}>
-            <AppText variant="caption" color="textMuted" align="center" maxScale={CHART_MAX_SCALE}>
+          <View
+            key={key}
+            style={[gridStyles.equalShare, gridStyles.column, { height: COLUMN_HEIGHT * scale }]}
+          >
+            <AppText variant="caption" color="textMuted" align="center" maxScale={scale}>
               {t(`fortune.chart.pillars.${key}`)}
             </AppText>
             {pillar === null ? (
@@ -52,6 +62,7 @@ export function PillarColumns({ pillars }: { pillars: FourPillars }) {
                 value="?"
                 caption={t('fortune.chart.unknownHour')}
                 variant="title"
+                scale={scale}
                 emphasis="faint"
                 style={[styles.unknownPillar, { borderColor: colors.fortune }]}
               />
@@ -66,6 +77,5 @@ export function PillarColumns({ pillars }: { pillars: FourPillars }) {
 }
 
 const styles = StyleSheet.create({
-  column: { height: 196 },
   unknownPillar: { borderWidth: 1, borderStyle: 'dashed' },
 });

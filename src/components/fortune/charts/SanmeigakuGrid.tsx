@@ -7,6 +7,9 @@ import { stripRuby } from '@/locales/ruby';
 import type { Term } from '@/types/term';
 
 import { ChartCell, gridStyles, type CellEmphasis } from './ChartCell';
+import { useChartScale } from './useChartScale';
+
+const MIN_WIDTHS = { compact: 150, full: 236 };
 
 type MainPosition = keyof SanmeigakuChart['mainStars'];
 type SubordinatePosition = keyof SanmeigakuChart['subordinateStars'];
@@ -20,16 +23,18 @@ interface SanmeigakuGridProps {
 export function SanmeigakuGrid({ chart, isCompact }: SanmeigakuGridProps) {
   const { t } = useTranslation();
   const { terms } = useFortuneTexts();
+  const scale = useChartScale(MIN_WIDTHS[isCompact ? 'compact' : 'full']);
 
   const renderStar = (position: MainPosition | SubordinatePosition, star: Term, emphasis: CellEmphasis) =>
     isCompact ? (
-      <ChartCell value={stripRuby(star.ruby)} variant="smallTerm" emphasis={emphasis} />
+      <ChartCell value={stripRuby(star.ruby)} variant="smallTerm" emphasis={emphasis} scale={scale} />
     ) : (
       <ChartCell
         heading={t(`fortune.chart.positions.${position}`)}
         value={star.ruby}
         caption={star.gloss && star.label}
         emphasis={emphasis}
+        scale={scale}
       />
     );
   const renderMainStar = (position: MainPosition) =>

@@ -37,7 +37,7 @@ export const inputs: InputTexts = {
   },
   noMajorStar: 'No major star',
   formatTerm: mentionTerm,
-  formatElementCount: (element, count) => `${element.label} ${count}`,
+  formatElementCount: (element, count) => `${element.label}\u00A0${count}`,
   formatTransformedStar: (transformation, star) => `${transformation.label}: ${mentionTerm(star)}`,
   formatNameTotal: (total, rating) => `${total} (${rating.toLowerCase()})`,
   joinCounts: (counts) => counts.join(', '),
