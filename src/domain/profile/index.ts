@@ -1,5 +1,5 @@
 export { parseBirthTime } from './birthTime';
-export { MAX_NAME_LENGTH } from './name';
+export { MAX_NAME_LENGTH, normalizeName } from './name';
 export { formatPostalCode, normalizePostalCode, parsePostalCode, POSTAL_CODE_LENGTH } from './postalCode';
 export * from './profile';
 export * from './profileForm';
