@@ -51,14 +51,15 @@ export async function flushPromises(): Promise<void> {
   await act(async () => {});
 }
 
-async function waitForPaint(): Promise<void> {
-  await act(() => new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
-}
+/** One frame renders deferred content, one its deferred results, and one the rows of a list of those. */
+const DEFERRED_FRAME_COUNT = 3;
 
-/** Waits for the content that `useDeferredValue` holds back, then for its `useDeferredResult` computations. */
+/** Waits for the work that follows a paint; see `useDeferredResult`. */
 export async function waitForDeferredWork(): Promise<void> {
-  await waitForPaint();
-  await waitForPaint();
+  // React renders when an `act` ends, so each frame needs its own.
+  for (let frameIndex = 0; frameIndex < DEFERRED_FRAME_COUNT; frameIndex++) {
+    await act(() => new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
+  }
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
