@@ -157,6 +157,15 @@ describe('changing the month', () => {
     expectVisibleMonth('July 2027');
   });
 
+  it('closes the picker when a link opens another screen', async () => {
+    await renderCalendar();
+    await pressControl('July 2027, choose a month');
+
+    await openDeepLink('settings');
+
+    expect(screen.queryByText('Choose a month', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('offers no month of an unsupported year', async () => {
     await renderCalendar();
     await pressControl('July 2027, choose a month');

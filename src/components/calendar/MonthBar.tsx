@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -39,6 +40,8 @@ export function MonthBar({ monthIndex, currentMonthIndex, onChange }: MonthBarPr
   const isFirstMonth = monthIndex === MIN_MONTH_INDEX;
   const isLastMonth = monthIndex === MAX_MONTH_INDEX;
   useAnnouncement(month);
+  // A deep link can open another screen, which the picker would otherwise cover.
+  useFocusEffect(useCallback(() => () => setIsPickerOpen(false), []));
 
   return (
     <View>
