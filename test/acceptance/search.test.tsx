@@ -117,6 +117,15 @@ describe('filters', () => {
     expect(await findLeadingDay()).toHaveAccessibleName(/^Wed 16 December 2026/);
   });
 
+  it('lists the chosen days of the week from Monday', async () => {
+    await openSearch();
+
+    await chooseFilter('Sun', 'checkbox');
+    await chooseFilter('Sat', 'checkbox');
+
+    expect(screen.getByRole('button', { name: 'Filters, Sat, Sun' })).toBeOnTheScreen();
+  });
+
   it('excludes a day with a caution', async () => {
     await openSearch();
 
@@ -138,10 +147,17 @@ describe('filters', () => {
     ).toBeOnTheScreen();
   });
 
+  it('has no tenchūsatsu switch without a birth date', async () => {
+    await openSearch();
+
+    await pressControl(/^Filters/);
+
+    expect(screen.queryByRole('switch', { name: 'Skip my tenchūsatsu days' })).not.toBeOnTheScreen();
+  });
+
   it('offers the tenchūsatsu switch once a birth date has been added', async () => {
     await openSearch();
     await pressControl(/^Filters/);
-    expect(screen.queryByRole('switch', { name: 'Skip my tenchūsatsu days' })).toBeNull();
 
     await pressControl(/^Add your birth date/);
     await fillField('Birth date', '1990/5/17');

@@ -27,23 +27,27 @@ export function SavedDayList({ title, days, countdownColor }: SavedDayListProps)
 
   return (
     <Section title={title}>
-      {days.map(({ date, note }) => (
-        <DateCard
-          key={date}
-          date={date}
-          description={[note, getCountdownLabel(date), formatDayMarks(date)].filter(Boolean).join(', ')}
-          isMonthVisible
-          onPress={() => navigation.navigate('DayDetail', { date })}
-        >
-          <AppText variant="captionBold" color={countdownColor}>
-            {getCountdownLabel(date)}
-          </AppText>
-          {note !== '' && <AppText variant="bodyBold">{note}</AppText>}
-          <AppText variant="caption" color="textMuted">
-            {`${formatYear(getDateParts(date).year)} · ${formatDayMarks(date)}`}
-          </AppText>
-        </DateCard>
-      ))}
+      {days.map(({ date, note }) => {
+        const countdownLabel = getCountdownLabel(date);
+        const marksLabel = formatDayMarks(date);
+        return (
+          <DateCard
+            key={date}
+            date={date}
+            description={[note, countdownLabel, marksLabel].filter(Boolean).join(', ')}
+            isMonthVisible
+            onPress={() => navigation.navigate('DayDetail', { date })}
+          >
+            <AppText variant="captionBold" color={countdownColor}>
+              {countdownLabel}
+            </AppText>
+            {note !== '' && <AppText variant="bodyBold">{note}</AppText>}
+            <AppText variant="caption" color="textMuted">
+              {`${formatYear(getDateParts(date).year)} · ${marksLabel}`}
+            </AppText>
+          </DateCard>
+        );
+      })}
     </Section>
   );
 }

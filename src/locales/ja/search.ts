@@ -21,7 +21,7 @@ export const search = {
       thisYear: '今年中',
       nextYear: '来年',
     },
-    custom: '指定した期間',
+    custom: '指定期間',
     startDate: '開始日',
     endDate: '終了日',
     pickMonth: { startDate: '開始する月を選ぶ', endDate: '終了する月を選ぶ' },

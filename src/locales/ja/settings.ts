@@ -4,7 +4,7 @@ export const settings = {
   name: 'お名前',
   display: '表示',
   furigana: 'ふりがな',
-  furiganaDescription: 'むずかしい言葉に読みをつけます',
+  furiganaDescription: '難しい言葉に読みをつけます',
   language: '言語',
   languages: {
     ja: '日本語',
@@ -23,7 +23,7 @@ export const settings = {
   appAndData: 'アプリとデータ',
   clear: {
     title: 'すべてのデータを消去',
-    question: 'すべてのデータを消去しますか？',
+    question: 'すべて消去しますか？',
     message:
       'プロフィール、設定、保存した日、方位のプリセット、占いと天気の記録を、この端末から消します。元には戻せません。',
     confirm: '消去する',
