@@ -21,12 +21,21 @@ async function getResultCount(page: Page): Promise<number> {
   return parseInt(await page.getByText(/^\d+ places?$/).innerText());
 }
 
+/** From the top of the origin button to the top of the sheet's button, when the sheet is at rest. */
+const ORIGIN_TO_SHEET_OFFSET = 60;
+
+async function getOriginToSheetOffset(page: Page): Promise<number> {
+  const originBox = await page.getByRole('button', { name: /^Starting point/ }).boundingBox();
+  const sheetBox = await page.getByRole('button', { name: 'Expand the list' }).boundingBox();
+  return Math.round(Number(sheetBox?.y) - Number(originBox?.y));
+}
+
 async function selectDirections(page: Page, system: string, ...bearingsDeg: number[]): Promise<void> {
   await pressButton(page, /^Directions,/);
   await page.getByRole('radio', { name: system }).click();
   for (const bearingDeg of bearingsDeg)
     await page.getByRole('checkbox', { name: `, ${bearingDeg}°` }).click();
-  await pressButton(page, 'Show on the map');
+  await pressButton(page, 'Done');
 }
 
 test.describe('the Ehō Map', () => {
@@ -44,8 +53,8 @@ test.describe('the Ehō Map', () => {
 
   test('lists no bearing outside the sector, down to the last row', async ({ page }) => {
     await openApp(page, { path: 'eho/2025', profile: 'home' });
-    await pressButton(page, /Expand the list$/);
-    await page.getByRole('button', { name: /Back to the map$/ }).click({ trial: true });
+    await pressButton(page, 'Expand the list');
+    await page.getByRole('button', { name: 'Back to the map' }).click({ trial: true });
     const firstBearingsDeg = await listBearingsDeg(page);
 
     await page.mouse.move(195, 600);
@@ -72,6 +81,27 @@ test.describe('the Ehō Map', () => {
 
     await expect(page.getByText('Offline — map unavailable')).toBeVisible();
     await expect(getResultRows(page).first()).toBeVisible();
+  });
+
+  test('keeps the origin button above the sheet when the network drops', async ({ page }) => {
+    await openApp(page, { path: 'eho', profile: 'home' });
+    await getResultRows(page).first().waitFor();
+
+    await page.evaluate(() => window.fakes.networkStatus.setOnline(false));
+
+    await expect.poll(() => getOriginToSheetOffset(page)).toBe(ORIGIN_TO_SHEET_OFFSET);
+  });
+
+  test('enlarges the map when the sheet is dragged down', async ({ page }) => {
+    await openApp(page, { path: 'eho', profile: 'home' });
+    await page.getByText(/^\d+ places$/).hover();
+
+    await page.mouse.down();
+    await page.mouse.move(60, 830, { steps: 15 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('slider')).not.toBeInViewport();
+    await expect.poll(() => getOriginToSheetOffset(page)).toBe(ORIGIN_TO_SHEET_OFFSET);
   });
 
   test('opens a place from its marker, and then in maps', async ({ page }) => {
@@ -171,7 +201,7 @@ test.describe('personal directions', () => {
     await page.getByRole('textbox', { name: 'Date' }).fill('2027/11/20');
     await expect(page.getByRole('group', { name: /^North, Year: Five Yellow/ })).toBeAttached();
 
-    await pressButton(page, 'Show on the map');
+    await pressButton(page, 'Done');
 
     await expect(getMap(page, /\. 75°–105°$/)).toBeVisible();
     expect((await listBearingsDeg(page)).filter((value) => value < 75 || value > 105)).toEqual([]);

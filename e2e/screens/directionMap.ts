@@ -9,7 +9,7 @@ const DESTINATION = { path: 'destination', profile: 'birthDate' } as const;
 
 async function selectSystem(page: Page, t: TFunction, name: string): Promise<void> {
   await pressButton(page, t('map.homePoint.decline'));
-  await pressButton(page, t('map.directions.choose'));
+  await pressButton(page, new RegExp(`^${t('map.directions.title')},`));
   await page.getByRole('radio', { name }).click();
 }
 

@@ -23,7 +23,7 @@ export const states: ScreenState[] = [
     ...EHO_MAP,
     async prepare(page, t) {
       await declineHomePoint(page, t);
-      await pressButton(page, new RegExp(`${t('map.results.expand')}$`));
+      await pressButton(page, t('map.results.expand'));
     },
   },
   {

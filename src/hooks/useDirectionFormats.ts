@@ -4,6 +4,7 @@ import { useLanguage } from '@/context/LanguageContext';
 import type { DateRange } from '@/domain/almanac';
 import type { DirectionSystem } from '@/domain/direction';
 import { getPointTerm } from '@/locales/directionTerms';
+import { getShortPointName } from '@/locales/getShortPointName';
 
 import { useFormats } from './useFormats';
 
@@ -32,7 +33,7 @@ export function useDirectionFormats() {
       const directions =
         selectedCount > MAX_NAMED_DIRECTION_COUNT
           ? t('map.directions.selectedCount', { selectedCount })
-          : formatDirections(system, directionIndexes);
+          : formatList(directionIndexes.map((index) => getShortPointName(t, system, index)));
       return t('map.directions.selection', { system: formatSystem(system), directions });
     },
     /** The year is written once where both dates share it: first in Japanese, last in English. */

@@ -21,7 +21,7 @@ async function selectDirections(system: string, ...bearingsDeg: number[]): Promi
   await pressControl(/^Directions,/);
   await pressControl(system, 'radio');
   for (const bearingDeg of bearingsDeg) await pressControl(new RegExp(`, ${bearingDeg}°$`), 'checkbox');
-  await pressControl('Show on the map');
+  await pressControl('Done');
 }
 
 async function startSavingPreset(name: string): Promise<void> {
@@ -91,13 +91,13 @@ it('starts a new system with no direction', async () => {
 it('collapses the expanded list on the back button, which only Android has', async () => {
   await renderMap(DIRECTION_MAP);
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await pressControl(/Expand the list$/);
+  await pressControl('Expand the list');
 
   act(() =>
     addListener.mock.calls.forEach(([, onBack]) => onBack({ type: 'hardwareBackPress', timeStamp: 0 })),
   );
 
-  const expectedName = Platform.OS === 'android' ? /Expand the list$/ : /Back to the map$/;
+  const expectedName = Platform.OS === 'android' ? 'Expand the list' : 'Back to the map';
   expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
 });
 

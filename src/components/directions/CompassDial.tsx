@@ -11,10 +11,10 @@ import { useLanguage } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
 import { getDirectionIndex, getSectors, type DirectionSystem } from '@/domain/direction';
 import { getPointTerm } from '@/locales/directionTerms';
+import { getShortPointName } from '@/locales/getShortPointName';
 import { RADII, SIZES } from '@/theme';
 
 import { getDialBearingDeg, getDialOffset, getDialViewBox, getSectorPath } from './dialGeometry';
-import { getShortPointName } from './getShortPointName';
 
 const DIAL_SIZE = 304;
 const FACE_RADIUS = DIAL_SIZE / 2 - 1;

@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DropdownButton } from '@/components/ui/DropdownButton';
+import { useTheme } from '@/context/ThemeContext';
 import { useDirectionFormats } from '@/hooks/useDirectionFormats';
 import type { DirectionSelection } from '@/hooks/useDirectionSelection';
 import { SPACING } from '@/theme';
 
 import { NineStarSummary } from './NineStarSummary';
+
+/** Below this, at the default text size, the destination button wraps to its own line. */
+const MIN_DROPDOWN_WIDTH = 140;
 
 interface DirectionControlsProps {
   selection: DirectionSelection;
@@ -22,6 +26,7 @@ export function DirectionControls({
   onCheckDestination,
 }: DirectionControlsProps) {
   const { t } = useTranslation();
+  const { fontScale } = useTheme();
   const { formatSelection } = useDirectionFormats();
   const { system, directionIndexes, nineStar, personalStar } = selection;
 
@@ -37,7 +42,7 @@ export function DirectionControls({
               : t('map.directions.choose')
           }
           icon="compass-outline"
-          style={styles.directions}
+          style={[styles.directions, { flexBasis: MIN_DROPDOWN_WIDTH * fontScale }]}
           onPress={onChooseDirections}
         />
         <Button
@@ -54,5 +59,5 @@ export function DirectionControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tight },
-  directions: { flexGrow: 1, flexBasis: 130, justifyContent: 'space-between' },
+  directions: { flexGrow: 1, justifyContent: 'space-between' },
 });

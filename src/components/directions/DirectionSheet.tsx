@@ -4,10 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { StyledSector } from '@/components/map/types';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { DIRECTION_SYSTEMS } from '@/domain/direction';
-import { useDirectionFormats } from '@/hooks/useDirectionFormats';
 import type { DirectionSelection } from '@/hooks/useDirectionSelection';
 import { SPACING } from '@/theme';
 
@@ -18,6 +15,7 @@ import { NineStarSummary } from './NineStarSummary';
 import { PlanDateField } from './PlanDateField';
 import { PurposeControl } from './PurposeControl';
 import { SelectedDirectionList } from './SelectedDirectionList';
+import { SystemControl } from './SystemControl';
 
 interface DirectionSheetProps {
   selection: DirectionSelection;
@@ -27,7 +25,6 @@ interface DirectionSheetProps {
 
 export function DirectionSheet({ selection, sectors, onClose }: DirectionSheetProps) {
   const { t } = useTranslation();
-  const { formatSystem } = useDirectionFormats();
   const { system, nineStar, purpose, personalStar } = selection;
 
   const footer = (
@@ -44,14 +41,9 @@ export function DirectionSheet({ selection, sectors, onClose }: DirectionSheetPr
 
   // At full height, the dial stays under the finger as the list below it grows.
   return (
-    <Sheet isFullHeight title={t('map.directions.choose')} footer={footer} onClose={onClose}>
+    <Sheet isFullHeight title={t('map.directions.title')} footer={footer} onClose={onClose}>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <SegmentedControl
-          label={t('map.directions.system')}
-          options={DIRECTION_SYSTEMS.map((value) => ({ value, label: formatSystem(value) }))}
-          value={system}
-          onChange={selection.setSystem}
-        />
+        <SystemControl system={system} onChange={selection.setSystem} />
         {nineStar && (
           <>
             <PurposeControl purpose={purpose} onChange={selection.setPurpose} />

@@ -5,9 +5,8 @@ import type { StyledSector } from '@/components/map/types';
 import { useTheme } from '@/context/ThemeContext';
 import { getCyclicItem } from '@/domain/cycle';
 import { getSector, type DirectionSystem } from '@/domain/direction';
+import { getShortPointName } from '@/locales/getShortPointName';
 import { SECTOR_COLORS } from '@/theme';
-
-import { getShortPointName } from './getShortPointName';
 
 /** The selected sectors, coloured in the order of selection, so that adding one recolours none. */
 export function useStyledSectors(

@@ -1,25 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { FilterChip } from '@/components/ui/FilterChip';
+import { ChipGroup, FilterChip } from '@/components/ui/FilterChip';
+import { useLanguage } from '@/context/LanguageContext';
+import { useTheme } from '@/context/ThemeContext';
 import { PLACE_CATEGORIES, type PlaceCategory } from '@/domain/places';
-import { SPACING } from '@/theme';
 
 interface CategoryChipsProps {
   categories: readonly PlaceCategory[];
   onChange(categories: readonly PlaceCategory[]): void;
 }
 
-/** One row, which scrolls where it does not fit, so that the results stay in view. */
 export function CategoryChips({ categories, onChange }: CategoryChipsProps) {
   const { t } = useTranslation();
+  const { fontScale } = useTheme();
+  // Only the Japanese labels, at the default size, fit one row.
+  const isTwoColumn = useLanguage() !== 'ja' || fontScale > 1;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
+    <ChipGroup>
       {PLACE_CATEGORIES.map((category) => {
         const isSelected = categories.includes(category);
         return (
@@ -27,7 +25,7 @@ export function CategoryChips({ categories, onChange }: CategoryChipsProps) {
             key={category}
             label={t(`map.categories.${category}`)}
             isSelected={isSelected}
-            style={styles.chip}
+            style={[styles.chip, isTwoColumn && styles.halfWidth]}
             onPress={() =>
               onChange(
                 isSelected ? categories.filter((item) => item !== category) : [...categories, category],
@@ -36,12 +34,11 @@ export function CategoryChips({ categories, onChange }: CategoryChipsProps) {
           />
         );
       })}
-    </ScrollView>
+    </ChipGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.gutter },
-  row: { flexGrow: 1, paddingHorizontal: SPACING.gutter, gap: SPACING.tight },
   chip: { flexGrow: 1 },
+  halfWidth: { minWidth: '47%' },
 });

@@ -9,7 +9,7 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useTheme } from '@/context/ThemeContext';
 import type { SectorResult } from '@/domain/places';
 import type { PlaceSearch } from '@/hooks/usePlaceSearch';
-import { RADII, SPACING } from '@/theme';
+import { ENTRANCE_DURATION_MS, RADII, SPACING } from '@/theme';
 
 import { PlaceRow } from './PlaceRow';
 import { ResultSheetBar } from './ResultSheetBar';
@@ -18,6 +18,7 @@ import { SHEET_BAR_HEIGHT, SNAP_INDEXES, type SheetLayout } from './useSheetLayo
 
 /** A drag moves the sheet only if it starts vertically, which leaves the radius slider usable. */
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
+const SNAP_ANIMATION = { duration: ENTRANCE_DURATION_MS };
 
 interface ResultSheetProps {
   layout: SheetLayout;
@@ -62,6 +63,7 @@ export function ResultSheet({ layout, search, markerCount, status, children, ...
       enableDynamicSizing={false}
       enableOverDrag={false}
       animateOnMount={false}
+      animationConfigs={SNAP_ANIMATION}
       activeOffsetY={DRAG_THRESHOLDS}
       failOffsetX={DRAG_THRESHOLDS}
       // By default, a screen reader takes the whole sheet for one slider with an English label.

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/context/ThemeContext';
 import type { PlaceSearch } from '@/hooks/usePlaceSearch';
 import { RADII, SPACING } from '@/theme';
@@ -17,34 +16,54 @@ interface ResultSheetBarProps {
   onPress(): void;
 }
 
-/** The sheet's handle, with the result count. A tap moves the sheet, for those who cannot drag it. */
+/** The sheet's handle, with the result count. Its button moves the sheet, for those who cannot drag it. */
 export function ResultSheetBar({ search, isExpanded, onPress }: ResultSheetBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isSuccess = search.status === 'success';
   const title = isSuccess ? t('map.results.count', { count: search.results.length }) : t('map.results.title');
   const note = isSuccess && search.isMajorPlacesOnly ? t('map.results.majorPlacesOnly') : '';
-  const action = t(isExpanded ? 'map.results.collapse' : 'map.results.expand');
 
   return (
-    <Touchable label={[title, note, action].filter(Boolean).join(', ')} style={styles.bar} onPress={onPress}>
+    <View style={styles.bar}>
       <View style={[styles.grabber, { backgroundColor: getTranslucentColor(colors.text) }]} />
-      <View style={styles.row}>
-        <AppText variant="bodyBold" maxScale={1.2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textMuted" maxScale={1.2} style={styles.note}>
-          {note}
-        </AppText>
-        <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={18} color="textMuted" />
-      </View>
-    </Touchable>
+      <AppText variant="bodyBold" maxScale={1.2} style={styles.text}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textMuted" maxScale={1.2} style={[styles.text, styles.note]}>
+        {note}
+      </AppText>
+      <IconButton
+        icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+        label={t(isExpanded ? 'map.results.collapse' : 'map.results.expand')}
+        color="textMuted"
+        onPress={onPress}
+      />
+    </View>
   );
 }
 
+const GRABBER_WIDTH = 36;
+
 const styles = StyleSheet.create({
-  bar: { height: SHEET_BAR_HEIGHT, paddingTop: SPACING.tight, paddingHorizontal: SPACING.gutter },
-  grabber: { width: 36, height: 4, borderRadius: RADII.pill, alignSelf: 'center' },
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
+  bar: {
+    height: SHEET_BAR_HEIGHT,
+    paddingTop: 4,
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.tight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tight,
+  },
+  grabber: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    marginLeft: -GRABBER_WIDTH / 2,
+    width: GRABBER_WIDTH,
+    height: 4,
+    borderRadius: RADII.pill,
+  },
+  text: { userSelect: 'none' },
   note: { flex: 1 },
 });

@@ -21,7 +21,6 @@ import { MapUnavailable } from './MapUnavailable';
 import type { StyledSector } from './types';
 
 const ORIGIN_ICONS = { home: 'home-outline', city: 'business-outline', point: 'pin-outline' } as const;
-const TOOLBAR_HEIGHT = SIZES.touchTarget + SPACING.gap;
 
 interface SectorMapProps {
   origin: Origin;
@@ -57,6 +56,7 @@ export function SectorMap({
   const { MapView, isOnline } = useMapView();
   const originLabel = useOriginLabel(origin);
   const [summarySize, setSummarySize] = useState({ width: 0, height: 0 });
+  const [toolbarHeight, setToolbarHeight] = useState<number>(SIZES.touchTarget);
 
   const bounds = useMemo(
     () => getSectorBounds(coordinates, sectors, radiusKm),
@@ -75,7 +75,7 @@ export function SectorMap({
   // A tall sector fits beside the summary, and a wide one below it.
   const top = summary && !isTallerThanWide(bounds) ? summarySize.height : 0;
   const right = summary && isTallerThanWide(bounds) ? summarySize.width : 0;
-  const bottom = coveredHeight + TOOLBAR_HEIGHT;
+  const bottom = coveredHeight + SPACING.gap + toolbarHeight;
   const insets = useMemo(() => ({ top, right, bottom, left: 0 }), [top, right, bottom]);
 
   return (
@@ -106,7 +106,10 @@ export function SectorMap({
           </Card>
         </View>
       )}
-      <View style={[styles.toolbar, { bottom: coveredHeight + SPACING.gap }]}>
+      <View
+        style={[styles.toolbar, { bottom: coveredHeight + SPACING.gap }]}
+        onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
+      >
         <DropdownButton
           label={t('map.location.origin')}
           value={originLabel}

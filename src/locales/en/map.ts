@@ -96,7 +96,7 @@ export const map: typeof ja = {
     none: 'Choose a direction to see the places inside it.',
     dialHint: 'Tap as many directions as you like.',
     clear: 'Clear',
-    done: 'Show on the map',
+    done: 'Done',
     compassLabels: {
       north: 'N',
       northeast: 'NE',

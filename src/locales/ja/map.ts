@@ -93,8 +93,8 @@ export const map = {
     selectedCount: '{{selectedCount}}方位',
     none: '方位を選ぶと、その扇の中にある場所が並びます。',
     dialHint: '調べたい方位をタップしてください。いくつでも重ねられます。',
-    clear: '選択を解除',
-    done: '地図で見る',
+    clear: 'クリア',
+    done: '完了',
     compassLabels: {
       north: '北',
       northeast: '北東',
