@@ -4,7 +4,7 @@ test('the next event opens its article, with both tabs', async ({ page }) => {
   await openApp(page, { profile: 'skipped', now: '2025-07-16' });
   await openDrawerEntry(page, 'Readings');
 
-  await pressButton(page, /^Next event.*In 3 days$/);
+  await pressButton(page, /^Up next.*In 3 days$/);
   await expect(page.getByText(/^Eel was recommended/)).toBeVisible();
   await page.getByRole('tab', { name: 'What to do' }).click();
 

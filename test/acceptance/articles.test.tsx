@@ -34,13 +34,13 @@ describe('the list', () => {
   it('leads with the next event and its countdown', async () => {
     await openList('2025-07-16');
 
-    expect(getButton(/^Next event, Doyō no ushi no hi.*Sat 19 July, In 3 days$/)).toBeOnTheScreen();
+    expect(getButton(/^Up next, Doyō no ushi no hi.*Sat 19 July, In 3 days$/)).toBeOnTheScreen();
   });
 
   it('says tomorrow for a countdown of one day', async () => {
     await openList('2025-10-05');
 
-    expect(getButton(/^Next event, Jūgoya.*Mon 6 October, Tomorrow$/)).toBeOnTheScreen();
+    expect(getButton(/^Up next, Jūgoya.*Mon 6 October, Tomorrow$/)).toBeOnTheScreen();
   });
 
   it('lists both Days of the Ox', async () => {
@@ -99,7 +99,7 @@ describe('the list', () => {
   it('shares no gradient id with an article that is open above it', async () => {
     await openList('2025-07-16');
 
-    await pressControl(/^Next event/);
+    await pressControl(/^Up next/);
 
     const ids = screen.UNSAFE_getAllByType(LinearGradient).map(({ props }) => props.id);
     expect(new Set(ids).size).toBe(2);
@@ -164,7 +164,7 @@ describe('an article', () => {
 
   it('opens once on a double tap', async () => {
     await openList('2025-07-16');
-    const nextEvent = getButton(/^Next event/);
+    const nextEvent = getButton(/^Up next/);
 
     fireEvent.press(nextEvent);
     fireEvent.press(nextEvent);
@@ -176,7 +176,7 @@ describe('an article', () => {
   it.each(['unknown', 'constructor'])('names the cause for the id "%s"', async (articleId) => {
     await openArticle(articleId);
 
-    expect(screen.getByText('Hiyori has no reading by that name.')).toBeOnTheScreen();
+    expect(screen.getByText('That reading could not be found.')).toBeOnTheScreen();
   });
 
   it.each(['1599', '2201', 'soon', '2025&year=2026'])('names the cause for the year "%s"', async (year) => {

@@ -57,7 +57,7 @@ describe('furigana', () => {
   it('leaves the romanised name of a term in English when off', async () => {
     await renderDay('2027-07-14', { furigana: 'off' });
 
-    expect(screen.getByText('Butsumetsu · A day to keep quiet')).toBeOnTheScreen();
+    expect(screen.getByText('Butsumetsu · Best spent quietly')).toBeOnTheScreen();
   });
 
   it('hides them once it is switched off in Settings', async () => {

@@ -170,7 +170,7 @@ describe('filters', () => {
   it('clears the filters from the empty state', async () => {
     await openSearch('startDate=2026-03-05&endDate=2026-03-05');
     await chooseFilter('Weekends and holidays', 'radio');
-    await screen.findByText('No day fits');
+    await screen.findByText('No matching days');
 
     await pressControl('Clear filters');
 
@@ -265,7 +265,7 @@ describe('period', () => {
 });
 
 it.each([
-  ['purpose=funeral', /names a purpose/],
+  ['purpose=funeral', /purpose that Hiyori does not offer/],
   ['startDate=2026-02-30', /does not exist/],
   ['startDate=2026-03-05&endDate=2026-03-04', /before the start date/],
   ['startDate=2026-01-01&startDate=2026-02-01', /needs its year, month and day/],

@@ -29,7 +29,7 @@ export const calendar: typeof ja = {
   highlights: {
     title: 'Best days in {{month}}',
     overlap: 'Also falls on {{marks}}.',
-    noOverlap: 'No unlucky mark falls on this day.',
+    noOverlap: 'No unlucky day falls on this date.',
     empty: 'This month has no tenshanichi, and no day that is both taian and ichiryū.',
     search: 'Find a day for a purpose',
   },

@@ -31,10 +31,10 @@ export const search: typeof ja = {
     limits: 'Search up to {{maxYearCount}} years at a time, from {{minYear}} to the end of {{maxYear}}.',
   },
   errors: {
-    unknownPurpose: 'The link names a purpose that the search does not have.',
+    unknownPurpose: 'This link is for a purpose that Hiyori does not offer.',
     unrecognized: 'A date needs its year, month and day, like 2026/3/5.',
     impossible: 'That date does not exist. Check the month and day.',
-    outsideEra: 'That date is outside the era that you named.',
+    outsideEra: 'That era does not include this date.',
     unsupported: 'The search covers 1 January {{minYear}} to 31 December {{maxYear}}.',
     endBeforeStart: 'The end date is before the start date.',
     tooLong: 'A search covers up to {{maxYearCount}} years, so this one can run until {{latestEndDate}}.',
@@ -47,7 +47,7 @@ export const search: typeof ja = {
     weekdays: 'Only on these days (optional)',
     excludeCautions: 'Skip days with a caution',
     excludeTenchusatsu: 'Skip my tenchūsatsu days',
-    tenchusatsuBranches: 'Days of: {{branches}}',
+    tenchusatsuBranches: '{{branches}} days',
     addBirthDate: 'Add your birth date',
     addBirthDateReason: 'Then you can skip your tenchūsatsu days too.',
     withoutCautions: 'No cautions',
@@ -68,7 +68,7 @@ export const search: typeof ja = {
     showAll: 'Show all {{dayCount}}',
   },
   empty: {
-    title: 'No day fits',
+    title: 'No matching days',
     filtered: 'Clear the filters or try a longer period.',
     unfiltered: 'Try a longer period.',
     changePeriod: 'Change the period',
@@ -89,8 +89,8 @@ export const search: typeof ja = {
     cautions: 'Cautions',
     exclusions: 'Left out',
     ranking:
-      'Days with {{minScore}} points or more are listed, highest first. On a tie, the earlier day leads.',
+      'Days with {{minScore}} points or more are listed, highest first. In a tie, the earlier day comes first.',
     buildingChoku: 'Only {{chokuList}}',
-    doyo: 'Except its exempt days',
+    doyo: 'Apart from exempt days',
   },
 };

@@ -8,7 +8,7 @@ export const weather: typeof ja = {
   loading: 'Getting the forecast…',
   unavailable: 'Weather unavailable',
   unavailableOffline: 'You are offline. It will update when you reconnect.',
-  unavailableOnline: 'The download failed.',
+  unavailableOnline: 'The forecast did not download.',
   asOfPending: 'Updating · as of {{time}}',
   asOfOffline: 'Offline. Forecast as of {{time}}.',
   asOfFailure: 'Could not update. Forecast as of {{time}}.',

@@ -91,7 +91,7 @@ describe('explainTerm rule', () => {
       'a substitute holiday after three holidays',
       HOLIDAY,
       '2026-05-06',
-      '5月3日の祝日が日曜日にあたるため、そのあとの最初の祝日でない日が休みになります。',
+      '5月3日の祝日が日曜日にあたるため、その後でいちばん近い、祝日でない日が休みになります。',
     ],
     [
       'a citizens’ holiday',

@@ -7,7 +7,7 @@ export const articles = {
   },
   period: '{{start}}〜{{end}}',
   until: '{{date}}まで',
-  tabs: { label: '読みものの内容', origin: '由来', customs: 'すること' },
+  tabs: { label: '読みものの内容', origin: '由来', customs: '過ごし方' },
   dates: {
     thisYear: '今年（{{year}}）の日取り',
     nextYear: '来年（{{year}}）の日取り',

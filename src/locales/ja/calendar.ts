@@ -9,8 +9,8 @@ export const calendar = {
   firstMonth: '日和の暦は{{month}}から始まります。',
   lastMonth: '日和の暦は{{month}}までです。',
   chips: { tigerDay: '寅の日', snakeDay: '巳の日' },
-  matchCount: '{{month}}は当てはまる日が{{dayCount}}日あります。',
-  noMatch: '{{month}}に当てはまる日はありません。',
+  matchCount: '{{month}}は、あてはまる日が{{dayCount}}日あります。',
+  noMatch: '{{month}}は、あてはまる日がありません。',
   cell: {
     today: '今日',
     saved: '保存した日',

@@ -8,7 +8,7 @@ export const dayDetail = {
   inPeriod: '期間中',
   selectedDays: {
     title: '吉日と凶日',
-    empty: '主な吉日や凶日には当たりません。',
+    empty: '主な吉日や凶日にはあたりません。',
   },
   calendar: {
     title: '暦',
@@ -46,7 +46,7 @@ export const dayDetail = {
     },
     birthDate: {
       title: '生年月日を登録する',
-      description: 'この年・月・日が天中殺に当たるかがわかります。',
+      description: 'この年・月・日が天中殺にあたるかどうかがわかります。',
     },
   },
   sheet: {

@@ -29,7 +29,7 @@ export const search = {
     limits: '{{minYear}}年から{{maxYear}}年末までのうち、最長{{maxYearCount}}年を探せます。',
   },
   errors: {
-    unknownPurpose: 'リンクの目的は、吉日探しにないものです。',
+    unknownPurpose: 'リンクで指定された目的には対応していません。',
     unrecognized: '日付は「2026/3/5」のように、年・月・日の順で指定してください。',
     impossible: '存在しない日付です。月と日を確かめてください。',
     outsideEra: 'その元号には、この日付がありません。',
@@ -42,7 +42,7 @@ export const search = {
     none: 'すべての日',
     dayType: '平日・休日',
     dayTypes: { any: 'すべて', workdays: '平日', daysOff: '土日祝' },
-    weekdays: '曜日（選ばなければ、すべて）',
+    weekdays: '曜日を指定（任意）',
     excludeCautions: '注意のある日を除く',
     excludeTenchusatsu: '自分の天中殺の日を除く',
     tenchusatsuBranches: '{{branches}}の日',

@@ -3,7 +3,7 @@ export const weather = {
   rainChance: '降水 {{pop}}%',
   high: '最高 {{value}}°',
   low: '最低 {{value}}°',
-  loading: '天気を取得中です…',
+  loading: '天気を取得しています…',
   unavailable: '天気を取得できません',
   unavailableOffline: 'オフラインです。接続が戻ると更新します。',
   unavailableOnline: '予報を受信できませんでした。',

@@ -9,15 +9,15 @@ export const rokuyo: Record<Rokuyo, Term> = {
   sensho: createTerm('先勝', 'senshō', 'Good in the morning'),
   tomobiki: createTerm('友引', 'tomobiki', 'Drawing friends along'),
   senbu: createTerm('先負', 'senbu', 'Good in the afternoon'),
-  butsumetsu: createTerm('仏滅', 'butsumetsu', 'A day to keep quiet'),
+  butsumetsu: createTerm('仏滅', 'butsumetsu', 'Best spent quietly'),
 };
 
 export const flags: Record<DayFlag | MinorFlag, Term> = {
   tenshanichi: createTerm('天赦日', 'tenshanichi', 'Day of heaven’s pardon'),
-  ichiryu: createTerm('一粒万倍日', 'ichiryū manbai bi', 'One grain, ten thousandfold', 'Ichiryū'),
+  ichiryu: createTerm('一粒万倍日', 'ichiryū manbaibi', 'One grain, ten thousandfold', 'Ichiryū'),
   tigerDay: createTranslatedTerm('寅の日', 'tora no hi', 'Tiger day'),
   snakeDay: createTranslatedTerm('巳の日', 'mi no hi', 'Snake day'),
-  fujoju: createTerm('不成就日', 'fujōju bi', 'Day of unfinished things', 'Fujōju'),
+  fujoju: createTerm('不成就日', 'fujōjubi', 'Day to put off new starts', 'Fujōju'),
   sanrinbo: createTerm('三隣亡', 'sanrinbō', 'Day to put off building'),
   tsuchinotoMi: createTerm('己巳の日', 'tsuchinoto-mi no hi', 'Earth Snake day', 'Tsuchinoto-mi'),
   kinoeNe: createTerm('甲子の日', 'kinoe-ne no hi', 'Wood Rat day', 'Kinoe-ne'),

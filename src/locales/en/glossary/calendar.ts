@@ -16,11 +16,11 @@ export const monthNames: Record<MonthName, string> = {
 };
 
 export const moonPhases: Record<MoonPhase, string> = {
-  newMoon: 'The moon is in the direction of the sun and cannot be seen.',
+  newMoon: 'The moon lies in the same direction as the sun and cannot be seen.',
   waxingCrescent: 'A slim moon in the western evening sky grows a little each day.',
   firstQuarter: 'A half moon, lit on the right, stands in the south at dusk.',
   waxingGibbous: 'The moon rises in the afternoon and grows rounder each day.',
-  fullMoon: 'The round moon rises at about sunset and stays up all night.',
+  fullMoon: 'The full moon rises around sunset and shines all night.',
   waningGibbous: 'The moon rises later each night and wanes from the right.',
   lastQuarter: 'A half moon, lit on the left, rises at about midnight.',
   waningCrescent: 'In the eastern sky before dawn, the moon grows thinner each day.',

@@ -15,7 +15,7 @@ import {
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 const ABSENCE_SENTENCES = {
-  era: 'This day is before Meiji, so no era is shown.',
+  era: 'This day is before the Meiji era, so no era is shown.',
   holiday: 'This day is not a public holiday.',
   zassetsu: 'No seasonal marker falls on this day.',
   doyo: 'This day is not within doyō.',
@@ -44,7 +44,7 @@ export const calendarRules: CalendarRules = {
   describeLunarDate: (lunarDate, newMoonDate, monthName) =>
     `Counting the new moon of ${formatMonthDay(newMoonDate)} as day 1, this is day ${lunarDate.lunarDay}. ` +
     (lunarDate.isLeapMonth
-      ? `It takes thirteen months to get from one winter solstice month to the next, and this one holds none of the solar terms that number the months, so it is ${formatLunarMonth(lunarDate)}.`
+      ? `There are thirteen months from one winter solstice month to the next, and this one contains none of the solar terms that number the months, so it is ${formatLunarMonth(lunarDate)}.`
       : `The month of the winter solstice is always month 11, which makes this ${formatLunarMonth(lunarDate)}, ${terms.monthNames[monthName].label}.`),
 
   describeMonthName: (month, monthName) =>
@@ -54,24 +54,25 @@ export const calendarRules: CalendarRules = {
     `${terms.eras[era].label} began on ${formatDate(eraStartDate)}, so this day of ${gregorianYear} is in ${terms.eras[era].label} ${year}.`,
 
   describeZassetsuAtLongitude: (longitudeDeg, instant) =>
-    `It is the day when the sun reaches longitude ${longitudeDeg}°: in this year, at ${formatInstant(instant)}.`,
+    `It is the day when the sun reaches longitude ${longitudeDeg}°, which happens at ${formatInstant(instant)}.`,
 
   describeZassetsuOnEve: (event, base) =>
-    `It is the day before ${formatBase(base)}: in this year, ${formatMonthDay(event.startDate)}.`,
+    `It is the day before ${formatBase(base)}, so it falls on ${formatMonthDay(event.startDate)}.`,
 
   describeZassetsuAround: (event, base, sideDayCount) =>
-    `It is ${formatBase(base)} and the ${sideDayCount} days on either side: in this year, ${formatDateRange(event)}.`,
+    `It covers ${formatBase(base)} and the ${sideDayCount} days on either side, so it runs ${formatDateRange(event)}.`,
 
   describeZassetsuAfter: (event, base, ordinal) =>
-    `Counting ${formatBase(base)} as day 1, it is day ${ordinal}: in this year, ${formatMonthDay(event.startDate)}.`,
+    `Counting ${formatBase(base)} as day 1, it is day ${ordinal}, so it falls on ${formatMonthDay(event.startDate)}.`,
 
-  describeFixedHoliday: (date) => `For this year, the law sets it on ${formatMonthDay(date)}.`,
+  describeFixedHoliday: (date) =>
+    `In ${getDateParts(date).year}, the law sets it on ${formatMonthDay(date)}.`,
 
   describeMondayHoliday: (date, nthMonday) =>
-    `The law sets it on the ${formatOrdinal(nthMonday)} Monday of ${formatMonth(getDateParts(date).month)}: in this year, ${formatMonthDay(date)}.`,
+    `The law sets it on the ${formatOrdinal(nthMonday)} Monday of ${formatMonth(getDateParts(date).month)}, which is ${formatMonthDay(date)}.`,
 
   describeEquinoxHoliday: (date, longitudeDeg) =>
-    `It is the day when the sun reaches longitude ${longitudeDeg}°: in this year, ${formatMonthDay(date)}.`,
+    `It is the day when the sun reaches longitude ${longitudeDeg}°, which happens on ${formatMonthDay(date)}.`,
 
   describeSubstituteHoliday: (sundayDate) =>
     `The holiday of ${formatMonthDay(sundayDate)} falls on a Sunday, so the next day that is not a holiday becomes one.`,

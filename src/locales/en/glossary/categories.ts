@@ -5,12 +5,12 @@ export const categories: Record<AlmanacCategory, GlossaryEntry> = {
   solarTerm: {
     summary: 'One of 24 seasons, set by the position of the sun.',
     explanation:
-      'The sun’s yearly path is cut into steps of 15°, each with a seasonal name. The system comes from ancient China, and kept a calendar of moons in touch with the real seasons.',
+      'The sun’s yearly path is divided into steps of 15°, each with a seasonal name. The system comes from ancient China, where it kept the lunar calendar in step with the seasons.',
   },
   microseason: {
     summary: 'One of 72 small seasons of about five days.',
     explanation:
-      'Each solar term is divided in three and named for what plants, animals or the sky are doing. The names here are those of the official Meiji almanac, adapted to Japan’s climate.',
+      'Each solar term is divided into three, and each part is named after what plants, animals or the sky are doing. The names here are those of the official Meiji almanac, adapted to Japan’s climate.',
   },
   zassetsu: {
     summary: 'A seasonal marker that grew out of life in Japan.',
@@ -42,29 +42,29 @@ export const categories: Record<AlmanacCategory, GlossaryEntry> = {
       'Japan’s public holidays rest on a law of 1948 and its amendments. The two equinox holidays are announced officially in February of the year before.',
   },
   rokuyo: {
-    summary: 'A custom of six kinds of day that come round in turn.',
+    summary: 'Six kinds of day, each with its customs, that come round in turn.',
     explanation:
       'Senshō, tomobiki, senbu, butsumetsu, taian and shakkō follow one another, and the count restarts with each lunar month. The custom spread late in the Edo period and still guides the dates of weddings and funerals.',
   },
   selectedDay: {
-    summary: 'Days that custom calls lucky or unlucky.',
+    summary: 'Days traditionally held to be lucky or unlucky.',
     explanation:
-      'Old almanacs noted them as guides to choosing a date. Each follows its own rule, so a lucky and an unlucky mark can share a day. Which matters more varies by person and by region.',
+      'Old almanacs noted them as guides to choosing a date. Each follows its own rule, so one date can be both lucky and unlucky. Which matters more varies by person and by region.',
   },
   pillar: {
     summary: 'A cycle of sixty, made of ten stems and twelve branches.',
     explanation:
-      'The stems are the five elements in yang and yin, and the branches are the zodiac animals. Their pairs count years, months, days and hours, which together are called the four pillars.',
+      'The stems are the five elements in their yang and yin forms, and the branches are the zodiac animals. Their pairs count years, months, days and hours, which together are called the four pillars.',
   },
   yearPillar: {
     summary: 'The stem and branch of the year.',
     explanation:
-      'The cycle takes sixty years, which is why a sixtieth birthday is celebrated as a return. Here the year changes at the start of spring in February, not on 1 January.',
+      'The cycle takes sixty years, which is why a sixtieth birthday is celebrated as a return. Here the year changes at Risshun, the start of spring in February, not on 1 January.',
   },
   monthPillar: {
     summary: 'The stem and branch of the month.',
     explanation:
-      'The months meant here are solar months, which start at every second solar term. The first, from the start of spring, is the Tiger month, and the cycle takes five years.',
+      'These are solar months, which start at every second solar term. The first, from Risshun, is the Tiger month, and the cycle takes five years.',
   },
   dayPillar: {
     summary: 'The stem and branch of the day.',
@@ -74,7 +74,7 @@ export const categories: Record<AlmanacCategory, GlossaryEntry> = {
   hourPillar: {
     summary: 'The stem and branch of a two-hour period.',
     explanation:
-      'The day is divided in twelve, starting with the hour of the Rat at 23:00. The Japanese word for noon still means the middle of the hour of the Horse.',
+      'The day is divided into twelve, starting with the hour of the Rat at 23:00. The Japanese word for noon still means the middle of the hour of the Horse.',
   },
   hassen: {
     summary: 'Twelve days in which one element often doubles up.',
@@ -92,9 +92,9 @@ export const categories: Record<AlmanacCategory, GlossaryEntry> = {
       'It comes four times a year, before each season starts. The god of the soil is said to be in the ground, so digging and laying foundations customarily wait. It is also taken as a time to look after one’s health.',
   },
   doyoMabi: {
-    summary: 'A day within doyō on which digging is allowed.',
+    summary: 'A day within doyō when custom allows digging.',
     explanation:
-      'The god of the soil is said to be away in heaven, so building and garden work may go ahead.',
+      'The god of the soil is said to be away in heaven, so building and garden work customarily go ahead.',
   },
   mabi: {
     summary: 'A day that is exempt from the customs of its period.',
@@ -104,7 +104,7 @@ export const categories: Record<AlmanacCategory, GlossaryEntry> = {
   tenchusatsu: {
     summary: 'Said to be a time to rest and put things in order.',
     explanation:
-      'Pairing ten stems with twelve branches leaves two branches over. Years, months and days with the two left over from your birth day are called tenchūsatsu, or kūbō. Everyone has the same share of them, and they are said to suit study and review more than new starts.',
+      'Pairing ten stems with twelve branches leaves two branches over. The day you were born decides which two are yours, and the years, months and days that carry them are called tenchūsatsu, or kūbō. Everyone has the same share of them, and they are said to suit study and review more than new starts.',
   },
   choku: {
     summary: 'A custom that gives each day one of twelve signs.',
@@ -119,22 +119,22 @@ export const categories: Record<AlmanacCategory, GlossaryEntry> = {
   nineStar: {
     summary: 'Nine symbols that cycle through years, months and days.',
     explanation:
-      'Each joins a number to a colour and an element; they are not stars in the sky. They are used in divining directions and compatibility.',
+      'Each pairs a number with a colour and an element; they are not stars in the sky. Fortune-tellers use them to judge directions and compatibility.',
   },
   yearStar: {
     summary: 'The star at the centre of the year’s board.',
     explanation:
-      'The nine stars are numbers joined to colours and elements, not stars in the sky. The year’s changes at the start of spring, and that of your birth year is counted as your own.',
+      'The nine stars are numbers paired with colours and elements, not stars in the sky. The year star changes at Risshun, the start of spring, and the star of the year you were born is counted as your own.',
   },
   monthStar: {
     summary: 'The star at the centre of the month’s board.',
     explanation:
-      'The nine stars are numbers joined to colours and elements, not stars in the sky. The month’s changes on the first day of each solar month.',
+      'The nine stars are numbers paired with colours and elements, not stars in the sky. The month star changes on the first day of each solar month.',
   },
   dayStar: {
     summary: 'The star at the centre of the day’s board.',
     explanation:
-      'The nine stars are numbers joined to colours and elements, not stars in the sky. The day’s counts up from around the winter solstice and down from around the summer solstice.',
+      'The nine stars are numbers paired with colours and elements, not stars in the sky. The day star counts up from around the winter solstice and down from around the summer solstice.',
   },
   moonPhase: {
     summary: 'The moon’s shape, which depends on its angle from the sun.',
@@ -149,12 +149,12 @@ export const categories: Record<AlmanacCategory, GlossaryEntry> = {
   voidOfCourse: {
     summary: 'Said to be a time not to rush big decisions.',
     explanation:
-      'In Western astrology, it runs from the moon’s last major aspect to the sun or a planet until it enters the next sign. It is said to suit rest and tidying up. The times are computed; the meaning is custom.',
+      'In Western astrology, it runs from the moon’s last major aspect to the sun or a planet until it enters the next sign. It is said to suit rest and tidying up. The times come from astronomy, and the meaning from tradition.',
   },
   mercuryRetrograde: {
     summary: 'Mercury appears to move backwards across the sky.',
     explanation:
-      'The effect comes from Mercury overtaking the Earth on its inner orbit, about three times a year for some three weeks. Western astrology takes it as a time to double-check messages and plans.',
+      'The effect is seen as Mercury, on its inner orbit, overtakes the Earth. It comes about three times a year and lasts some three weeks. Western astrology takes it as a time to double-check messages and plans.',
   },
   mercuryDirect: {
     summary: 'Mercury is moving in its usual direction.',
@@ -162,7 +162,7 @@ export const categories: Record<AlmanacCategory, GlossaryEntry> = {
       'Mercury usually moves from west to east among the stars. About three times a year it appears to go backwards for some three weeks, which Western astrology takes as a time to double-check plans.',
   },
   sunrise: {
-    summary: 'The moment the sun’s upper edge reaches the horizon.',
+    summary: 'The moment the sun’s upper edge appears above the horizon.',
     explanation:
       'It is computed for a flat horizon at sea level, allowing for the bending of light in the air. Behind hills or buildings the sun appears later.',
   },

@@ -5,59 +5,55 @@ export const choku: Record<Choku, GlossaryEntry> = {
   建: {
     summary: 'Held to be good for beginnings.',
     explanation:
-      'All things are said to rise on this day, which suits openings, roof-raising and setting out. Digging is customarily left for another day.',
+      'All things are said to spring up on this day, so it is chosen for openings, roof-raising and setting out. Digging is customarily left for another day.',
   },
   除: {
     summary: 'Held to be good for clearing away.',
     explanation:
-      'Custom favours cleaning, starting a treatment and sowing, and leaves weddings and digging for another day.',
+      'It is said to suit cleaning, starting a treatment and sowing, but not weddings and digging.',
   },
   満: {
     summary: 'A day when all things are said to be full.',
-    explanation:
-      'Custom favours new ventures, moving house and celebrations, and leaves digging for another day.',
+    explanation: 'It is said to suit new ventures, moving house and celebrations, but not digging.',
   },
   平: {
     summary: 'A day when matters are said to even out.',
     explanation:
-      'Custom favours talks, travel, weddings and levelling ground, but not digging holes or ditches.',
+      'It is said to suit talks, travel, weddings and levelling ground, but not digging holes or ditches.',
   },
   定: {
     summary: 'A day when matters are said to settle.',
     explanation:
-      'Custom favours contracts, openings, weddings and moving house, and leaves disputes and travel for another day.',
+      'It is said to suit contracts, openings, weddings and moving house, but not disputes and travel.',
   },
   執: {
     summary: 'Held to be good for carrying things out.',
-    explanation:
-      'Custom favours rites, celebrations, repairs and sowing, and leaves money matters for another day.',
+    explanation: 'It is said to suit rites, celebrations, repairs and sowing, but not money matters.',
   },
   破: {
     summary: 'Held to be good for breaking a deadlock.',
-    explanation:
-      'Custom favours negotiations and disputes, and leaves celebrations and promises for another day.',
+    explanation: 'It is said to suit negotiations and disputes, but not celebrations and promises.',
   },
   危: {
-    summary: 'A day for going carefully.',
+    summary: 'By custom, a day to tread carefully.',
     explanation:
-      'Custom suggests moderation in everything, and particular care with journeys, climbs and voyages.',
+      'The traditional advice is moderation in everything, and particular care with journeys, climbs and voyages.',
   },
   成: {
     summary: 'A day when things are said to come to fruition.',
-    explanation: 'Custom favours new ventures, building and openings, and leaves disputes for another day.',
+    explanation: 'It is said to suit new ventures, building and openings, but not disputes.',
   },
   納: {
     summary: 'Held to be good for taking things in.',
-    explanation: 'Custom favours harvesting and buying, and leaves weddings and matchmaking for another day.',
+    explanation: 'It is said to suit harvesting and buying, but not weddings and matchmaking.',
   },
   開: {
     summary: 'A day when the way is said to open.',
-    explanation:
-      'Custom favours building, moving house, weddings and openings, and leaves funerals for another day.',
+    explanation: 'It is said to suit building, moving house, weddings and openings, but not funerals.',
   },
   閉: {
-    summary: 'Held to be good for closing things.',
+    summary: 'Held to be good for bringing things to a close.',
     explanation:
-      'Custom favours settling accounts and raising a gravestone, and leaves roof-raising, weddings and openings for another day.',
+      'It is said to suit settling accounts and raising a gravestone, but not roof-raising, weddings and openings.',
   },
 };

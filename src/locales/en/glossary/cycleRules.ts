@@ -25,7 +25,7 @@ function describeDayStarStep(star: NineStar, previousStar: NineStar | null): str
 
 export const cycleRules: CycleRules = {
   describeYearPillar: (pillar, risshunDate) =>
-    `This day is in the year that starts at Risshun on ${formatDate(risshunDate)}, which is ${formatPillar(pillar)}.`,
+    `This day falls in the year of ${formatPillar(pillar)}, which starts at Risshun on ${formatDate(risshunDate)}.`,
 
   describeMonthPillar: ({ yearPillar, monthPillar }, month) =>
     `The ${formatSolarMonth(month)} is month ${month.solarMonth} of a ${formatPillar(yearPillar)} year, which makes it ${formatPillar(monthPillar)}.`,
@@ -34,15 +34,15 @@ export const cycleRules: CycleRules = {
     `The cycle starts with ${formatPillar('甲子')} on ${formatMonthDay(cycleStartDate)}. This is day ${ordinal} of 60, ${formatPillar(pillar)}.`,
 
   describeHourPillar: ({ pillar, startHour, endHour }, dayPillar, firstHourPillar) =>
-    `A ${formatPillar(dayPillar)} day starts with the hour of ${formatPillar(firstHourPillar)} and moves on every two hours. ` +
+    `A ${formatPillar(dayPillar)} day starts with the hour of ${formatPillar(firstHourPillar)}, and the pillar changes every two hours. ` +
     `From ${startHour}:00${startHour > endHour ? ' on the day before' : ''} to ${endHour}:00 it is ${formatPillar(pillar)}.`,
 
   describeChoku: (choku, ordinal, month, { monthPillar, dayPillar }) =>
     `In the ${formatSolarMonth(month)}, the twelve signs start on ${formatBranches([getBranch(monthPillar)])} days. ` +
-    `This day’s branch is ${formatBranches([getBranch(dayPillar)])}, so it has sign ${ordinal}, ${formatGlossedTerm(terms.choku[choku])}.`,
+    `This day’s branch is ${formatBranches([getBranch(dayPillar)])}, which gives sign number ${ordinal}, ${formatGlossedTerm(terms.choku[choku])}.`,
 
   describeMansion: (mansion, ordinal) =>
-    `The mansions advance by one each day and repeat every 28 days. This day has number ${ordinal}, ${formatGlossedTerm(terms.mansions[mansion])}.`,
+    `The mansions advance by one each day and repeat every 28 days. This day’s mansion is number ${ordinal}, ${formatGlossedTerm(terms.mansions[mansion])}.`,
 
   describeYearStar: (star, previousStar, risshunDate) =>
     'The year star falls by one each year, and goes from 1 back to 9. ' +
@@ -54,7 +54,7 @@ export const cycleRules: CycleRules = {
 
   describeDayStar: (star, previousStar) =>
     'The star rises by one each day from the Wood Rat day nearest the winter solstice, and falls from the one nearest the summer solstice. ' +
-    `About once in eleven years it turns on a Wood Horse day instead. ${describeDayStarStep(star, previousStar)}`,
+    `About once every eleven years it turns on a Wood Horse day instead. ${describeDayStarStep(star, previousStar)}`,
 
   describeTenchusatsu: (
     { branches, isYear, isMonth, isDay },
@@ -65,7 +65,7 @@ export const cycleRules: CycleRules = {
       (unit) => unit !== false,
     );
     return (
-      `You were born on a ${formatPillar(birthPillar)} day, whose group of ten days lacks ${formatBranches(branches)}. ` +
+      `You were born on a ${formatPillar(birthPillar)} day, whose run of ten days in the cycle leaves out ${formatBranches(branches)}. ` +
       `The year is ${formatPillar(yearPillar)}, the month ${formatPillar(monthPillar)} and the day ${formatPillar(dayPillar)}, ` +
       `so tenchūsatsu applies to ${units.length > 0 ? joinItems(units) : 'none of them'}.`
     );

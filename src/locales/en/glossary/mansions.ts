@@ -5,17 +5,17 @@ export const mansions: Record<Mansion, GlossaryEntry> = {
   角: {
     summary: 'Held to be good for new clothes, building and weddings.',
     explanation:
-      'This mansion lies around Spica in Virgo, and belongs to the Azure Dragon of the east. Custom leaves funerals for another day.',
+      'This mansion lies around Spica in Virgo, and belongs to the Azure Dragon of the east. It is customary to put off funerals.',
   },
   亢: {
     summary: 'Held to be good for sowing, buying and tailoring.',
     explanation:
-      'This mansion lies at the eastern end of Virgo, and belongs to the Azure Dragon of the east. Custom leaves building for another day.',
+      'This mansion lies at the eastern end of Virgo, and belongs to the Azure Dragon of the east. It is customary to put off building.',
   },
   氐: {
     summary: 'Held to be good for weddings, openings and brewing.',
     explanation:
-      'This mansion lies in Libra, and belongs to the Azure Dragon of the east. Custom leaves wearing new clothes for another day.',
+      'This mansion lies in Libra, and belongs to the Azure Dragon of the east. It is customary to put off wearing new clothes.',
   },
   房: {
     summary: 'Held to be good for weddings, travel and moving house.',
@@ -24,17 +24,17 @@ export const mansions: Record<Mansion, GlossaryEntry> = {
   心: {
     summary: 'Held to be good for rites, moving house and travel.',
     explanation:
-      'This mansion lies around Antares in Scorpius, and belongs to the Azure Dragon of the east. Custom leaves building and weddings for another day.',
+      'This mansion lies around Antares in Scorpius, and belongs to the Azure Dragon of the east. It is customary to put off building and weddings.',
   },
   尾: {
     summary: 'Held to be good for weddings, openings and building.',
     explanation:
-      'This mansion lies in the tail of Scorpius, and belongs to the Azure Dragon of the east. Custom leaves tailoring and wearing new clothes for another day.',
+      'This mansion lies in the tail of Scorpius, and belongs to the Azure Dragon of the east. It is customary to put off tailoring and wearing new clothes.',
   },
   箕: {
     summary: 'Held to be good for stocking up, collecting dues and renovating.',
     explanation:
-      'This mansion lies in the south-west of Sagittarius, and belongs to the Azure Dragon of the east. Custom leaves weddings and funerals for another day.',
+      'This mansion lies in the south-west of Sagittarius, and belongs to the Azure Dragon of the east. It is customary to put off weddings and funerals.',
   },
   斗: {
     summary: 'Held to be good for breaking ground, openings and building.',
@@ -42,24 +42,24 @@ export const mansions: Record<Mansion, GlossaryEntry> = {
       'This mansion lies in the six-star dipper of Sagittarius, and belongs to the Black Tortoise of the north.',
   },
   牛: {
-    summary: 'Held to be good for moving house, travel and money talks.',
+    summary: 'Held to be good for moving house, travel and talks about money.',
     explanation:
       'This mansion lies at the head of Capricornus, and belongs to the Black Tortoise of the north.',
   },
   女: {
     summary: 'Held to be good for first lessons and debuts.',
     explanation:
-      'This mansion lies at the western end of Aquarius, and belongs to the Black Tortoise of the north. Custom leaves disputes, weddings and funerals for another day.',
+      'This mansion lies at the western end of Aquarius, and belongs to the Black Tortoise of the north. It is customary to put off disputes, weddings and funerals.',
   },
   虚: {
     summary: 'Held to be good for new clothes and starting studies.',
     explanation:
-      'This mansion lies where Aquarius meets Equuleus, and belongs to the Black Tortoise of the north. Custom leaves negotiations and building for another day.',
+      'This mansion lies where Aquarius meets Equuleus, and belongs to the Black Tortoise of the north. It is customary to put off negotiations and building.',
   },
   危: {
     summary: 'Held to be good for plastering and brewing.',
     explanation:
-      'This mansion lies where Aquarius meets Pegasus, and belongs to the Black Tortoise of the north. Custom leaves tailoring and work at heights for another day.',
+      'This mansion lies where Aquarius meets Pegasus, and belongs to the Black Tortoise of the north. It is customary to put off tailoring and work at heights.',
   },
   室: {
     summary: 'Held to be good for prayers, weddings and celebrations.',
@@ -96,30 +96,30 @@ export const mansions: Record<Mansion, GlossaryEntry> = {
   觜: {
     summary: 'Held to be good for first lessons.',
     explanation:
-      'This mansion lies at the head of Orion, and belongs to the White Tiger of the west. Custom leaves building and wearing new clothes for another day.',
+      'This mansion lies at the head of Orion, and belongs to the White Tiger of the west. It is customary to put off building and wearing new clothes.',
   },
   参: {
-    summary: 'Held to be good for stocking up, opening trade and celebrations.',
+    summary: 'Held to be good for stocking up, starting to trade and celebrations.',
     explanation: 'This mansion lies around Orion’s Belt, and belongs to the White Tiger of the west.',
   },
   井: {
     summary: 'Held to be good for worship and sowing.',
     explanation:
-      'This mansion lies in Gemini, and belongs to the Vermilion Bird of the south. Custom leaves tailoring for another day.',
+      'This mansion lies in Gemini, and belongs to the Vermilion Bird of the south. It is customary to put off tailoring.',
   },
   鬼: {
     summary: 'Held to be good for everything except weddings.',
     explanation: 'This mansion lies in the middle of Cancer, and belongs to the Vermilion Bird of the south.',
   },
   柳: {
-    summary: 'Held to be good for turning things down.',
+    summary: 'Held to be good for saying no.',
     explanation:
-      'This mansion lies at the head of Hydra, and belongs to the Vermilion Bird of the south. Custom leaves weddings, openings and funerals for another day.',
+      'This mansion lies at the head of Hydra, and belongs to the Vermilion Bird of the south. It is customary to put off weddings, openings and funerals.',
   },
   星: {
-    summary: 'Held to be good for a first ride and household repairs.',
+    summary: 'Held to be good for a first riding lesson and household repairs.',
     explanation:
-      'This mansion lies around Alphard in Hydra, and belongs to the Vermilion Bird of the south. Custom leaves celebrations and sowing for another day.',
+      'This mansion lies around Alphard in Hydra, and belongs to the Vermilion Bird of the south. It is customary to put off celebrations and sowing.',
   },
   張: {
     summary: 'Held to be good for starting a job, matchmaking and celebrations.',
@@ -128,11 +128,11 @@ export const mansions: Record<Mansion, GlossaryEntry> = {
   翼: {
     summary: 'Held to be good for tilling, transplanting and sowing.',
     explanation:
-      'This mansion lies around Crater, and belongs to the Vermilion Bird of the south. Custom leaves weddings and work at heights for another day.',
+      'This mansion lies around Crater, and belongs to the Vermilion Bird of the south. It is customary to put off weddings and work at heights.',
   },
   軫: {
-    summary: 'Held to be good for ground-breaking, completions and celebrations.',
+    summary: 'Held to be good for ground-breaking, inaugurations and celebrations.',
     explanation:
-      'This mansion lies in Corvus, and belongs to the Vermilion Bird of the south. Custom leaves tailoring for another day.',
+      'This mansion lies in Corvus, and belongs to the Vermilion Bird of the south. It is customary to put off tailoring.',
   },
 };

@@ -14,7 +14,7 @@ const DESCRIPTIONS: readonly string[] = [
   // keichitsu
   'Small creatures come up from their winter shelters, as if opening a door.',
   'Peach buds unfold. The old name writes “to blossom” with the character for a smile.',
-  'After a winter in the chrysalis, white butterflies drift over the rape blossom.',
+  'After a winter in the chrysalis, white butterflies drift over the rapeseed flowers.',
   // shunbun
   'Sparrows hurry to and from the eaves with dry grass in their beaks.',
   'The cherries begin to flower. On familiar streets, people slow down and look up.',
@@ -42,7 +42,7 @@ const DESCRIPTIONS: readonly string[] = [
   // geshi
   'While everything else grows greener, the flower spikes of self-heal turn brown.',
   'Purple and white irises stand along the water in the rain.',
-  'The crow-dipper, a medicinal herb, comes up. It told farmers to finish planting the rice.',
+  'The crow-dipper, a medicinal herb, comes up. For farmers it was the sign to finish planting the rice.',
   // shousho
   'A hot wind blows from the south, and the clouds take on their summer shapes.',
   'Lotus flowers open at dawn. They close by midday, so go early to see them.',
@@ -52,7 +52,7 @@ const DESCRIPTIONS: readonly string[] = [
   'Heat rises from the damp ground. Shade and cold water are all anyone asks for.',
   'Clouds tower up and a downpour rinses the town. The breeze that follows is the best of the day.',
   // risshu
-  'Now and then a cool breath slips through the heat. It is the first word from autumn.',
+  'Now and then a cool breeze slips through the heat. It is the first hint of autumn.',
   'At dawn and dusk, the clear call of the higurashi cicada rings through the trees.',
   'In the early morning, thick fog lies over woods and water.',
   // shosho
@@ -78,7 +78,7 @@ const DESCRIPTIONS: readonly string[] = [
   // ritto
   'Sasanqua camellias open in the hedges, just when other flowers have grown scarce.',
   'The ground starts to freeze. Needle ice crunches underfoot on the morning path.',
-  'Narcissus opens with a clean scent. The name means a golden cup, for the centre of the flower.',
+  'Narcissus opens with a clean scent. Its old name, “golden cup”, describes the centre of the flower.',
   // shosetsu
   'The sun weakens and the air dries, and rainbows become rare.',
   'The north wind sweeps off the leaves, and more sky shows through the branches.',
@@ -94,7 +94,7 @@ const DESCRIPTIONS: readonly string[] = [
   // shokan
   'Water parsley grows thick in the cold shallows. It is one of the seven herbs of spring.',
   'The surface is frozen, but deep in the ground the springs have begun to move.',
-  'The cock pheasant starts his sharp cry in search of a mate.',
+  'The cock pheasant begins his sharp call for a mate.',
   // daikan
   'Butterbur buds push out of the frozen soil, a slightly bitter foretaste of spring.',
   'Thick ice seals the mountain streams. The cold is at its deepest.',

@@ -4,7 +4,7 @@ import type { GlossaryEntry } from '@/types/glossary';
 export const solarTerms: Record<SolarTerm, string> = {
   risshun:
     'Spring begins on the calendar. The wind is still cold, but the light grows a little stronger each day and the plum buds swell.',
-  usui: 'What falls from the sky is now more often rain than snow. The smell of softening soil says it is time to ready the fields.',
+  usui: 'Snow gives way to rain. The smell of softening soil tells farmers that it is time to ready the fields.',
   keichitsu:
     'Creatures that wintered underground put their heads out. After each shower there is more going on at your feet.',
   shunbun:
@@ -24,7 +24,7 @@ export const solarTerms: Record<SolarTerm, string> = {
   risshu:
     'Autumn begins on the calendar. The heat goes on, but from this day it is called the lingering heat.',
   shosho:
-    'The heat passes its peak. Mornings and evenings hold a thread of cool air, and insects begin to sing after dark.',
+    'The heat passes its peak. Mornings and evenings bring a touch of cool air, and insects begin to sing after dark.',
   hakuro:
     'The nights cool enough to leave dew on the grass. The sky seems higher, and silver grass puts out its plumes.',
   shubun:
@@ -35,12 +35,11 @@ export const solarTerms: Record<SolarTerm, string> = {
   ritto:
     'Winter begins on the calendar. The first cold winds blow, and a patch of sun becomes something to seek out.',
   shosetsu:
-    'The first snow is reported from the mountains. Lower down the cold is still mild, and some days feel like spring.',
+    'The first snow is reported from the mountains. Lower down the cold is not yet bitter, and some days feel like spring.',
   taisetsu:
     'The mountains turn white and flurries reach the plains. In town, people start to prepare for the year’s end.',
   toji: 'These are the longest nights of the year. People warm themselves in yuzu baths and wait for the light to return.',
-  shokan:
-    'The cold season opens, and lasts until the eve of spring. Friends write to ask how each is bearing the winter.',
+  shokan: 'The cold season begins, and lasts until the eve of spring. Friends exchange midwinter greetings.',
   daikan:
     'By tradition the coldest time of the year. While miso and sake are made with the icy water, spring draws near.',
 };
@@ -49,7 +48,7 @@ export const zassetsu: Record<Zassetsu, GlossaryEntry> = {
   setsubun: {
     summary: 'The eve of spring, when beans are thrown.',
     explanation:
-      'The word once meant the eve of each season, and now means the eve of spring. It is kept as a turn of the year, with beans thrown to clear out bad luck.',
+      'The word once meant the eve of each season, and now means the eve of spring. It marks the turn of the year, and beans are customarily thrown to drive out bad luck.',
   },
   springHigan: {
     summary: 'Seven days around the spring equinox, for remembering ancestors.',
@@ -57,12 +56,12 @@ export const zassetsu: Record<Zassetsu, GlossaryEntry> = {
       'Families visit graves and offer botamochi, rice cakes in sweet bean paste. A saying has it that the cold lasts only until this week.',
   },
   hachijuhachiya: {
-    summary: 'The 88th day of spring, and the season of new tea.',
+    summary: 'The 88th day from the start of spring, when the new tea is picked.',
     explanation:
-      'Late frosts are about over, so farmers took it as the signal to sow and to pick tea. Tea picked on this day is said to bring good health.',
+      'Late frosts are nearly over, so farmers took it as the signal to sow and to pick tea. Tea picked on this day is said to bring good health.',
   },
   nyubai: {
-    summary: 'The day the rainy season opens on the calendar.',
+    summary: 'The day the rainy season begins on the calendar.',
     explanation:
       'It helped farmers plan rice planting around the long rains that come as plums ripen. It is separate from the start of the rains that forecasters announce.',
   },
@@ -74,7 +73,7 @@ export const zassetsu: Record<Zassetsu, GlossaryEntry> = {
   nihyakutoka: {
     summary: 'The 210th day from the start of spring, a time to watch the wind.',
     explanation:
-      'Rice flowers just as the typhoon season arrives, so farmers kept an eye on the sky. Many places still hold festivals to calm the wind.',
+      'The rice is in flower just as the typhoon season arrives, so farmers kept an eye on the sky. Many places still hold festivals to calm the wind.',
   },
   autumnHigan: {
     summary: 'Seven days around the autumn equinox, for remembering ancestors.',

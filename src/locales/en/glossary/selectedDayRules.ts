@@ -68,7 +68,7 @@ export const selectedDayRules: SelectedDayRules = {
     `In the ${terms.doyo[season].label.toLowerCase()}, ${formatBranches(branches)} days are exempt. ${describePillarMatch({ dayPillar, isMatch })}`,
 
   describeHassen: (period, firstPillar, lastPillar, dayPillar) =>
-    `It covers the days from ${formatPillar(firstPillar)} to ${formatPillar(lastPillar)}: this time, ${formatDateRange(period)}. ` +
+    `Each period goes from ${formatPillar(firstPillar)} to ${formatPillar(lastPillar)}, and this one runs ${formatDateRange(period)}. ` +
     describePillarMatch({ dayPillar, isMatch: true }),
 
   describeHassenMabi: (pillars, dayPillar, isMatch) =>

@@ -5,7 +5,7 @@ export const rokuyo: Record<Rokuyo, GlossaryEntry> = {
   taian: {
     summary: 'Held to be good for anything.',
     explanation:
-      'The name means “great peace”, and custom ranks it best of the six. It is the usual choice for weddings, house moves and openings.',
+      'The name means “great peace”, and custom ranks it best of the six. It is a popular choice for weddings, house moves and openings.',
   },
   shakko: {
     summary: 'Held to be good only around noon.',
@@ -14,18 +14,17 @@ export const rokuyo: Record<Rokuyo, GlossaryEntry> = {
   },
   sensho: {
     summary: 'Held to favour acting early.',
-    explanation:
-      'The name means “who goes first wins”. Custom recommends it for urgent business and for contests.',
+    explanation: 'The name means “first to move wins”. It is said to suit urgent business and contests.',
   },
   tomobiki: {
     summary: 'Held to be good for sharing a celebration.',
     explanation:
-      'It first meant a drawn contest, but came to be read as “drawing friends along”. That makes it popular for weddings, and funerals are customarily held on another day.',
+      'It first meant a drawn contest, but came to be read as “drawing friends along”. That makes it popular for weddings, while funerals are customarily held on another day.',
   },
   senbu: {
     summary: 'Held to favour taking your time.',
     explanation:
-      'The name means “who goes first loses”. Custom suggests a calm day, with no rush and no contests.',
+      'The name means “first to move loses”. By custom it is spent calmly, without urgent business or contests.',
   },
   butsumetsu: {
     summary: 'A day on which celebrations are customarily avoided.',
@@ -43,7 +42,7 @@ export const flags: Record<DayFlag | MinorFlag, GlossaryEntry> = {
   ichiryu: {
     summary: 'A small start is said to grow large.',
     explanation:
-      'The name pictures one grain of rice yielding ten thousand. Custom favours starting work, opening a shop or using a new wallet, and avoids borrowing, since debts would multiply too.',
+      'The name pictures one grain of rice yielding ten thousand. It is said to suit starting work, opening a shop or using a new wallet. Borrowing is customarily avoided, in case the debt multiplies too.',
   },
   tigerDay: {
     summary: 'Held to be good for money and journeys.',
@@ -51,19 +50,19 @@ export const flags: Record<DayFlag | MinorFlag, GlossaryEntry> = {
       'A tiger is said to go a thousand leagues and come back, so travellers and money spent are thought to return. For the same reason, weddings and funerals are customarily held on other days.',
   },
   snakeDay: {
-    summary: 'A day of Benzaiten, linked with good fortune in money.',
+    summary: 'A day of Benzaiten, linked with good fortune with money.',
     explanation:
       'The snake is held to be the messenger of Benzaiten, goddess of wealth and the arts. People visit her shrines, buy a new wallet or practise an art.',
   },
   fujoju: {
     summary: 'A day on which new starts are customarily put off.',
     explanation:
-      'Things begun now are said to be slow to bear fruit, so contracts, openings and petitions tend to be given another date. Everyday tasks and preparation go on as usual.',
+      'Things begun on this day are said to be slow to bear fruit, so contracts, openings and prayers tend to be given another date. Everyday tasks and preparation go on as usual.',
   },
   sanrinbo: {
     summary: 'A day on which building work is customarily avoided.',
     explanation:
-      'Folklore says that building now troubles the neighbours, so in some regions ground-breaking and roof-raising wait. One theory holds that it was once a lucky day, written with other characters.',
+      'Folklore says that building on this day brings trouble to the neighbours, so in some regions ground-breaking and roof-raising wait. One theory holds that it was once a lucky day, written with other characters.',
   },
   tsuchinotoMi: {
     summary: 'The most favoured snake day, once in sixty days.',
@@ -78,17 +77,17 @@ export const flags: Record<DayFlag | MinorFlag, GlossaryEntry> = {
   kishuku: {
     summary: 'Held to be the best of the 28 mansions.',
     explanation:
-      'The demons are said to stay at home, so nothing gets in the way. Weddings are the one customary exception.',
+      'The mansion’s name also means “demon”. On this day the demons are said to stay at home, so nothing gets in the way. Weddings are the one customary exception.',
   },
   daimyo: {
     summary: 'The sun is said to reach every corner.',
     explanation:
-      'Heaven and earth are said to open and fill with light. Custom favours it for good undertakings of all kinds, above all moving, travel and building.',
+      'Heaven and earth are said to open and fill with light. The day is thought to suit any good undertaking, above all moving house, travel and building.',
   },
   tenon: {
     summary: 'Heaven’s favour is said to fall on everyone.',
     explanation:
-      'These lucky days come in runs of five. Custom keeps them for happy occasions and not for mourning.',
+      'These lucky days come in runs of five. They are customarily chosen for happy occasions, not for mourning.',
   },
   boso: {
     summary: 'Heaven is said to care for people as a mother does her child.',
@@ -98,7 +97,7 @@ export const flags: Record<DayFlag | MinorFlag, GlossaryEntry> = {
   kamiyoshi: {
     summary: 'Held to be good for visiting a shrine.',
     explanation:
-      'Custom favours it for anything to do with the gods: visits, festivals, prayers and rites for ancestors.',
+      'It is said to suit anything to do with the gods: visits, festivals, prayers and rites for ancestors.',
   },
   jushi: {
     summary: 'A day on which important plans are customarily put off.',
@@ -108,6 +107,6 @@ export const flags: Record<DayFlag | MinorFlag, GlossaryEntry> = {
   jisshi: {
     summary: 'A day on which ceremonies are customarily put off.',
     explanation:
-      'Old almanacs ranked it next to the day of the black dot, and steered weddings and funerals to other dates. It follows the day’s branch and comes round about every twelve days.',
+      'Old almanacs ranked it second only to the day of the black dot, and steered weddings and funerals to other dates. It follows the day’s branch and comes round about every twelve days.',
   },
 };

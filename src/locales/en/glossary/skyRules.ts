@@ -12,16 +12,16 @@ export const skyRules: SkyRules = {
     `At noon on this day, the moon’s longitude is about ${Math.round(phaseDeg)}° ahead of the sun’s.`,
 
   describeMoonAge: (ageDays, newMoonInstant) =>
-    `From the new moon at ${formatInstant(newMoonInstant)} to noon on this day is ${ageDays.toFixed(1)} days.`,
+    `At noon on this day, ${ageDays.toFixed(1)} days have passed since the new moon at ${formatInstant(newMoonInstant)}.`,
 
   describeVoidPeriods: (periods) =>
-    'The aspects counted are 0°, 60°, 90°, 120° and 180°, to the sun and to Mercury through Pluto. ' +
+    'The aspects counted are 0°, 60°, 90°, 120° and 180°, to the sun and to the planets from Mercury to Pluto. ' +
     (periods.length === 0
-      ? 'No void period touches this day.'
+      ? 'The moon is not void of course on this day.'
       : periods
           .map(
             ({ start, end }) =>
-              `The moon makes a last aspect at ${formatInstant(start)}, and the period ends as it enters a new sign at ${formatInstant(end)}.`,
+              `The moon makes its last aspect at ${formatInstant(start)}, and the period ends as it enters a new sign at ${formatInstant(end)}.`,
           )
           .join(' ')),
 

@@ -17,7 +17,7 @@ export const monthNames: Record<MonthName, string> = {
 
 export const moonPhases: Record<MoonPhase, string> = {
   newMoon: '月が太陽と同じ方向にあり、姿は見えません。',
-  waxingCrescent: '夕方の西の空で、細い月が日ごとに太っていきます。',
+  waxingCrescent: '夕方の西の空で、細い月が日ごとにふくらんでいきます。',
   firstQuarter: '右半分が光る半月で、日暮れに南の空にかかります。',
   waxingGibbous: '午後に昇る月が、日ごとに丸みを増していきます。',
   fullMoon: '丸い月が日暮れごろに昇り、ひと晩じゅう空にあります。',

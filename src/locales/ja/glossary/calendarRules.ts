@@ -64,7 +64,7 @@ export const calendarRules: CalendarRules = {
     `太陽の{黄経|こうけい}が${longitudeDeg}度になる日で、この年は${formatMonthDay(date)}です。`,
 
   describeSubstituteHoliday: (sundayDate) =>
-    `${formatMonthDay(sundayDate)}の祝日が日曜日にあたるため、そのあとの最初の祝日でない日が休みになります。`,
+    `${formatMonthDay(sundayDate)}の祝日が日曜日にあたるため、その後でいちばん近い、祝日でない日が休みになります。`,
 
   describeCitizensHoliday: (previousDate, nextDate) =>
     `${formatMonthDay(previousDate)}と${formatMonthDay(nextDate)}がどちらも祝日なので、その間の日も休みになります。`,

@@ -52,7 +52,7 @@ export const cycleRules: CycleRules = {
     `${formatSolarMonth(month)}は${month.solarMonth}番目なので、${formatStar(star)}です。`,
 
   describeDayStar: (star, previousStar) =>
-    '{冬至|とうじ}に近い{甲子|きのえね}の日から毎日ひとつずつ増え、{夏至|げし}に近い{甲子|きのえね}の日から減ります（十一年ほどに一度は{甲午|きのえうま}の日に折り返します）。' +
+    '{冬至|とうじ}に近い{甲子|きのえね}の日からは毎日ひとつずつ数が増え、{夏至|げし}に近い{甲子|きのえね}の日からは減ります（十一年ほどに一度は{甲午|きのえうま}の日に折り返します）。' +
     describeDayStarStep(star, previousStar),
 
   describeTenchusatsu: (
@@ -62,7 +62,7 @@ export const cycleRules: CycleRules = {
   ) => {
     const units = [isYear && '年', isMonth && '月', isDay && '日'].filter((unit) => unit !== false);
     return (
-      `生まれた日の{干支|かんし}は${formatPillar(birthPillar)}で、それを含む十日の組には${formatBranches(branches)}がありません。` +
+      `生まれた日の{干支|かんし}は${formatPillar(birthPillar)}で、それを含む{甲|きのえ}から{癸|みずのと}までの十日には${formatBranches(branches)}がありません。` +
       `この日は${formatPillar(yearPillar)}の年、${formatPillar(monthPillar)}の月、${formatPillar(dayPillar)}の日なので、` +
       (units.length > 0
         ? `${joinItems(units)}が{天中殺|てんちゅうさつ}にあたります。`

@@ -12,7 +12,7 @@ export const skyRules: SkyRules = {
     `この日の正午、月と太陽の{黄経|こうけい}の差は約${Math.round(phaseDeg)}度です。`,
 
   describeMoonAge: (ageDays, newMoonInstant) =>
-    `${formatInstant(newMoonInstant)}の新月からこの日の正午までが、${ageDays.toFixed(1)}日です。`,
+    `${formatInstant(newMoonInstant)}の新月から、この日の正午で${ageDays.toFixed(1)}日になります。`,
 
   describeVoidPeriods: (periods) =>
     '太陽と、水星から{冥王星|めいおうせい}までの天体に対する、0度、60度、90度、120度、180度の角度を調べています。' +
