@@ -63,6 +63,15 @@ it('uses day 1 of the next month for 23:30 on the last day of a lunar month', ()
   expect(lunarBirth).toMatchObject({ lunarMonth: 8, lunarDay: 1, hourBranch: '子' });
 });
 
+it('keeps the date for 23:30 during daylight saving, which is the 亥 hour', () => {
+  const { lunarBirth } = getPalaceChart('1950-07-01', { hour: 23, minute: 30 });
+  expect(lunarBirth).toMatchObject({ lunarMonth: 5, lunarDay: 16, hourBranch: '亥' });
+});
+
+it('takes the next lunar year from 23:00 on its eve', () => {
+  expect(getPalaceChart('2024-02-09', { hour: 23, minute: 0 }).yearPillar).toBe('甲辰');
+});
+
 it('uses the Japanese lunar date where the Chinese one differs', () => {
   const { lunarBirth } = getPalaceChart('2012-04-21', { hour: 9, minute: 0 });
   expect(lunarBirth).toMatchObject({ lunarMonth: 3, lunarDay: 1, isLeapMonth: true });
