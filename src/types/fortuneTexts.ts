@@ -49,11 +49,12 @@ export interface MethodTexts {
 }
 
 export interface InputTexts {
-  labels: Record<keyof FortuneValues, string>;
+  /** `transformedStars` has a row for each transformation, labelled by `formatTransformationLabel`. */
+  labels: Record<Exclude<keyof FortuneValues, 'transformedStars'>, string>;
   noMajorStar: string;
   formatTerm(term: Term): string;
   formatElementCount(element: Term, count: number): string;
-  formatTransformedStar(transformation: Term, star: Term): string;
+  formatTransformationLabel(transformation: Term): string;
   formatNameTotal(total: number, rating: string): string;
   joinCounts(counts: string[]): string;
   joinValues(values: string[]): string;

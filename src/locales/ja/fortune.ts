@@ -34,7 +34,7 @@ export const fortune = {
     hourPillar: '生まれた時刻が未入力のため、三つの柱で読んでいます。',
     palaces: '生まれた時刻が未入力のため、十二の宮は出せません。',
     changingSign:
-      '生まれた日の{{time}}に、{{signBefore}}から{{signAfter}}へ変わります。時刻がわかれば、どちらかに決まります。',
+      '生まれた日の{{time}}に、{{signBefore}}から{{signAfter}}へ変わりました。時刻がわかれば、どちらかに決まります。',
     name: '姓名判断には、姓と名の両方が必要です。',
     unknownCharacters: '「{{characters}}」の画数がわかりません。別の字体か、かなで入力してください。',
     addBirthDate: '生年月日を入力する',

@@ -46,9 +46,26 @@ describe('input rows', () => {
   it('list every value that the writer receives', () => {
     for (const methodInputs of [...Object.values(inputs), ...Object.values(minimalInputs)]) {
       if (methodInputs === null) continue;
-      const valueKeys = Object.keys(methodInputs).filter((key) => key !== 'method');
-      expect(getInputRows(methodInputs, 'en')).toHaveLength(valueKeys.length);
+      const valueKeys = Object.entries(methodInputs).flatMap(([key, value]) =>
+        key === 'transformedStars' ? Object.keys(value) : key,
+      );
+      expect(getInputRows(methodInputs, 'en')).toHaveLength(
+        valueKeys.filter((key) => key !== 'method').length,
+      );
     }
+  });
+
+  it('give each of the year’s transformations its own row', () => {
+    const rows = getInputRows(minimalInputs.ziwei, 'ja').map(({ label, value }) =>
+      stripRuby(`${label} ${value}`),
+    );
+    expect(rows).toEqual([
+      '生まれ年の化禄 貪狼星',
+      '生まれ年の化権 太陰星',
+      '生まれ年の化科 右弼星',
+      '生まれ年の化忌 天機星',
+      '今日の干支 甲子',
+    ]);
   });
 
   it('give both signs when the sign changes during the birth date', () => {

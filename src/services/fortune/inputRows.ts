@@ -8,6 +8,7 @@ import {
   type MajorStar,
   type PalaceName,
   type SubordinateStar,
+  type TransformedStars,
 } from '@/domain/fortune';
 import type { Pillar } from '@/domain/sexagenary';
 import type { Language } from '@/types/language';
@@ -20,7 +21,8 @@ export interface InputRow {
   value: string;
 }
 
-type ValueKey = keyof FortuneValues;
+/** The values that take one row each. */
+type ValueKey = Exclude<keyof FortuneValues, 'transformedStars'>;
 type ValueFormatters = { [Key in ValueKey]: (value: FortuneValues[Key]) => string };
 
 function createFormatters({ inputs: texts, terms, getPillarTerm }: TemplateContext): ValueFormatters {
@@ -57,12 +59,6 @@ function createFormatters({ inputs: texts, terms, getPillarTerm }: TemplateConte
     lifePalaceStars: formatMajorStars,
     oppositePalaceStars: formatMajorStars,
     bodyPalace: formatPalace,
-    transformedStars: (stars) =>
-      texts.joinValues(
-        TRANSFORMATIONS.map((name) =>
-          texts.formatTransformedStar(terms.transformations[name], terms.ziweiStars[stars[name]]),
-        ),
-      ),
     sunSigns: formatSigns,
     moonSigns: formatSigns,
     lifePathNumber: String,
@@ -87,12 +83,25 @@ function formatValue<Key extends ValueKey>(
   return formatters[key](value);
 }
 
-/** One row for each value that the writer receives, in the order of `values`. */
+function getTransformationRows(
+  stars: TransformedStars,
+  { inputs: texts, terms }: TemplateContext,
+): InputRow[] {
+  return TRANSFORMATIONS.map((name) => ({
+    label: texts.formatTransformationLabel(terms.transformations[name]),
+    value: texts.formatTerm(terms.ziweiStars[stars[name]]),
+  }));
+}
+
+/** The rows of every value that the writer receives, in the order of `values`. */
 export function getInputRows(values: Partial<FortuneValues>, language: Language): InputRow[] {
   const context = createTemplateContext(language);
   const formatters = createFormatters(context);
-  const keys = Object.keys(values).filter((key): key is ValueKey => key in formatters);
+  const keys = Object.keys(values).filter((key): key is keyof FortuneValues => key !== 'method');
   return keys.flatMap((key) => {
+    if (key === 'transformedStars') {
+      return values.transformedStars ? getTransformationRows(values.transformedStars, context) : [];
+    }
     const value = values[key];
     return value === undefined
       ? []

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, useFontStyle } from '@/components/ui/AppText';
 import { RubyText } from '@/components/ui/RubyText';
 import { Touchable } from '@/components/ui/Touchable';
 import { getPalaceAt, type Palace, type ZiweiPlacement } from '@/domain/fortune';
@@ -45,6 +45,8 @@ function PalaceCell({ palace, isSelected, scale, onPress }: PalaceCellProps) {
   const { formatList } = useFormats();
   const { terms } = useFortuneTexts();
   const { background, primary, secondary } = useCellColors()[isSelected ? 'strong' : 'normal'];
+  // Reserved without minor stars too, so that the major stars of a row are level.
+  const { lineHeight: minorLineHeight } = useFontStyle('furigana', scale);
   const name = terms.palaces[palace.name].label;
   const minorStars = [...palace.auspiciousStars, ...palace.maleficStars];
   const starLabels = [...palace.majorStars, ...minorStars].map((star) => terms.ziweiStars[star].label);
@@ -68,7 +70,7 @@ function PalaceCell({ palace, isSelected, scale, onPress }: PalaceCellProps) {
           </AppText>
         ))}
       </View>
-      <AppText {...textProps} variant="furigana" color={secondary}>
+      <AppText {...textProps} variant="furigana" color={secondary} style={{ minHeight: minorLineHeight }}>
         {minorStars.length > 2 ? `${minorStars[0]} +${minorStars.length - 1}` : minorStars.join(' ')}
       </AppText>
     </Touchable>
