@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import SystemMap, { Circle, Marker, Polygon, type LatLng, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,10 +32,15 @@ function toRegion({ southWest, northEast }: Bounds): Region {
   };
 }
 
-/** Apple Maps on iOS and Google Maps on Android, which reads the colour scheme only at mount. */
+/** Apple Maps on iOS and Google Maps on Android. */
 export function NativeMap(props: MapViewProps) {
   const { scheme } = useTheme();
-  return <MapInstance key={Platform.OS === 'android' ? scheme : undefined} {...props} />;
+  const isFocused = useIsFocused();
+
+  if (Platform.OS !== 'android') return <MapInstance {...props} />;
+  // The Android view ignores the removal of children while its screen is detached, and reads the
+  // colour scheme only at mount.
+  return isFocused ? <MapInstance key={scheme} {...props} /> : null;
 }
 
 function MapInstance({
@@ -59,11 +65,23 @@ function MapInstance({
 
   useEffect(() => {
     if (!isCameraAvailable) return;
-    mapRef.current?.fitToCoordinates([bounds.southWest, bounds.northEast].map(toLatLng), {
-      edgePadding: EDGE_PADDING,
-      animated: !isMotionReduced,
-    });
+    // Android runs a view command before the prop updates of its frame, and `mapPadding` moves the camera.
+    const frameId = requestAnimationFrame(() =>
+      mapRef.current?.fitToCoordinates([bounds.southWest, bounds.northEast].map(toLatLng), {
+        edgePadding: EDGE_PADDING,
+        animated: !isMotionReduced,
+      }),
+    );
+    return () => cancelAnimationFrame(frameId);
   }, [isCameraAvailable, isMotionReduced, bounds, insets.top, insets.right, insets.bottom, insets.left]);
+
+  // Android overwrites the child at an insertion index but shifts on removal, so a change of the child
+  // list must remount every child. It also draws an untracked marker once, so a colour is part of the key.
+  const childrenKey = JSON.stringify([
+    origin && ringRadiiKm,
+    sectors.map(({ id }) => id),
+    markers.map(({ id, color }) => [id, color]),
+  ]);
 
   return (
     <SystemMap
@@ -84,43 +102,44 @@ function MapInstance({
       onPoiClick={({ nativeEvent }) => onPress?.(toCoordinates(nativeEvent.coordinate))}
       onLongPress={({ nativeEvent }) => onLongPress(toCoordinates(nativeEvent.coordinate))}
     >
-      {origin &&
-        ringRadiiKm.map((radiusKm) => (
-          <Circle
-            key={radiusKm}
-            center={toLatLng(origin)}
-            radius={radiusKm * METRES_PER_KM}
-            strokeColor={getTranslucentColor(colors.text)}
-            lineDashPattern={RING_DASH_PATTERN}
+      <Fragment key={childrenKey}>
+        {origin &&
+          ringRadiiKm.map((radiusKm) => (
+            <Circle
+              key={radiusKm}
+              center={toLatLng(origin)}
+              radius={radiusKm * METRES_PER_KM}
+              strokeColor={getTranslucentColor(colors.text)}
+              lineDashPattern={RING_DASH_PATTERN}
+            />
+          ))}
+        {sectors.map(({ id, outline, color }) => (
+          <Polygon
+            key={id}
+            coordinates={outline.map(toLatLng)}
+            fillColor={getTranslucentColor(color)}
+            strokeColor={color}
+            strokeWidth={SECTOR_STROKE_WIDTH}
           />
         ))}
-      {sectors.map(({ id, outline, color }) => (
-        <Polygon
-          key={id}
-          coordinates={outline.map(toLatLng)}
-          fillColor={getTranslucentColor(color)}
-          strokeColor={color}
-          strokeWidth={SECTOR_STROKE_WIDTH}
-        />
-      ))}
-      {markers.map((marker) => (
-        // Android draws an untracked marker once, so a new colour needs a new key.
-        <Marker
-          key={`${marker.id}${marker.color}`}
-          accessibilityLabel={marker.label}
-          coordinate={toLatLng(marker)}
-          anchor={CENTER_ANCHOR}
-          tracksViewChanges={false}
-          onPress={() => onMarkerPress?.(marker.id)}
-        >
-          <MarkerDot color={marker.color} outlineColor={colors.background} />
-        </Marker>
-      ))}
-      {origin && (
-        <Marker coordinate={toLatLng(origin)} anchor={CENTER_ANCHOR} tracksViewChanges={false} zIndex={1}>
-          <MarkerDot isLarge color={colors.text} outlineColor={colors.background} />
-        </Marker>
-      )}
+        {markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            accessibilityLabel={marker.label}
+            coordinate={toLatLng(marker)}
+            anchor={CENTER_ANCHOR}
+            tracksViewChanges={false}
+            onPress={() => onMarkerPress?.(marker.id)}
+          >
+            <MarkerDot color={marker.color} outlineColor={colors.background} />
+          </Marker>
+        ))}
+        {origin && (
+          <Marker coordinate={toLatLng(origin)} anchor={CENTER_ANCHOR} tracksViewChanges={false} zIndex={1}>
+            <MarkerDot isLarge color={colors.text} outlineColor={colors.background} />
+          </Marker>
+        )}
+      </Fragment>
     </SystemMap>
   );
 }
