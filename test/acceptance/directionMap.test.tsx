@@ -214,7 +214,7 @@ describe('a preset', () => {
     await pressControl('Close');
     expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 
-    await pressControl('Cancel');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('Preset name')).toHaveDisplayValue('North');
   });
 

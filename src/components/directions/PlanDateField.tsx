@@ -10,6 +10,7 @@ import type { DateRange } from '@/domain/almanac';
 import { getAdjacentDates } from '@/domain/direction';
 import { validatePeriodDate } from '@/domain/search';
 import { MAX_YEAR, MIN_YEAR, type IsoDate } from '@/domain/time';
+import { formatTypedDate } from '@/domain/typedInput';
 import { useDirectionFormats } from '@/hooks/useDirectionFormats';
 
 interface PlanDateFieldProps {
@@ -19,15 +20,11 @@ interface PlanDateFieldProps {
   onChange(date: IsoDate): void;
 }
 
-function formatFieldText(date: IsoDate): string {
-  return date.replace(/-/g, '/');
-}
-
 /** The date of a move or a trip, typed or stepped by solar month. Invalid text keeps the previous date. */
 export function PlanDateField({ date, month, onChange }: PlanDateFieldProps) {
   const { t } = useTranslation();
   const { formatDateRange } = useDirectionFormats();
-  const [text, setText] = useState(formatFieldText(date));
+  const [text, setText] = useState(formatTypedDate(date));
   const validation = validatePeriodDate('startDate', text);
   const { previousDate, nextDate } = getAdjacentDates(month);
 
@@ -44,7 +41,7 @@ export function PlanDateField({ date, month, onChange }: PlanDateFieldProps) {
           icon="chevron-back"
           label={t('personalDirections.previousMonth')}
           disabled={previousDate === null}
-          onPress={() => previousDate && changeText(formatFieldText(previousDate))}
+          onPress={() => previousDate && changeText(formatTypedDate(previousDate))}
         />
         <TextField
           label={t('personalDirections.date')}
@@ -58,7 +55,7 @@ export function PlanDateField({ date, month, onChange }: PlanDateFieldProps) {
           icon="chevron-forward"
           label={t('personalDirections.nextMonth')}
           disabled={nextDate === null}
-          onPress={() => nextDate && changeText(formatFieldText(nextDate))}
+          onPress={() => nextDate && changeText(formatTypedDate(nextDate))}
         />
       </View>
       <InlineMessage kind={validation.isValid ? 'info' : 'error'}>

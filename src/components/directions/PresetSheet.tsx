@@ -7,8 +7,8 @@ import { object } from 'yup';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FieldGroup } from '@/components/ui/FieldGroup';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { InlineMessage } from '@/components/ui/InlineMessage';
-import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import {
   MAX_PRESET_NAME_LENGTH,
@@ -26,7 +26,7 @@ import { PresetList } from './PresetList';
 
 const FORM_SCHEMA = object({ name: presetNameSchema });
 
-/** All steps share one `Sheet`, because iOS cannot present a modal while another is dismissing. */
+/** All steps share one `FormSheet`, because iOS cannot present a modal while another is dismissing. */
 type Step = { kind: 'list' } | { kind: 'save' | 'rename' | 'delete'; preset: DirectionPreset };
 
 interface PresetSheetProps {
@@ -40,7 +40,6 @@ export function PresetSheet({ currentOverlay, onOpen, onClose }: PresetSheetProp
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<Step>({ kind: 'list' });
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
   const form = useFormik({
@@ -61,7 +60,6 @@ export function PresetSheet({ currentOverlay, onOpen, onClose }: PresetSheetProp
   function showStep(nextStep: Step) {
     form.resetForm({ values: { name: nextStep.kind === 'list' ? '' : nextStep.preset.name } });
     setHasWriteFailed(false);
-    setIsDiscarding(false);
     setStep(nextStep);
   }
   const showList = () => showStep({ kind: 'list' });
@@ -70,11 +68,11 @@ export function PresetSheet({ currentOverlay, onOpen, onClose }: PresetSheetProp
     if (deletePreset.rejected.match(await dispatch(deletePreset(id)))) setHasWriteFailed(true);
     else showList();
   };
-  const writeFailure = hasWriteFailed && <InlineMessage kind="error">{t('notice.saveFailed')}</InlineMessage>;
+  const errorMessage = hasWriteFailed ? t('notice.saveFailed') : null;
 
   if (step.kind === 'list') {
     return (
-      <Sheet title={t('map.presets.title')} onClose={onClose}>
+      <FormSheet title={t('map.presets.title')} onClose={onClose}>
         <PresetList
           canSave={currentOverlay !== null}
           // The id is fixed here, so that a double tap on Save writes one row.
@@ -86,36 +84,30 @@ export function PresetSheet({ currentOverlay, onOpen, onClose }: PresetSheetProp
           onRename={(preset) => showStep({ kind: 'rename', preset })}
           onDelete={(preset) => showStep({ kind: 'delete', preset })}
         />
-      </Sheet>
+      </FormSheet>
     );
   }
   if (step.kind === 'delete') {
     return (
-      <Sheet title={t('map.presets.deleteQuestion')} onClose={showList}>
+      <FormSheet title={t('map.presets.deleteQuestion')} onClose={showList}>
         <AppText color="textMuted">{step.preset.name}</AppText>
-        {writeFailure}
+        {errorMessage && <InlineMessage kind="error">{errorMessage}</InlineMessage>}
         <Button
           appearance="destructive"
           label={t('common.delete')}
           onPress={() => confirmDeletion(step.preset)}
         />
         <Button appearance="secondary" label={t('common.cancel')} onPress={showList} />
-      </Sheet>
-    );
-  }
-  if (isDiscarding) {
-    return (
-      <Sheet title={t('common.discard.title')} onClose={() => setIsDiscarding(false)}>
-        <AppText color="textMuted">{t('common.discard.message')}</AppText>
-        <Button appearance="destructive" label={t('common.discard.confirm')} onPress={showList} />
-        <Button appearance="secondary" label={t('common.cancel')} onPress={() => setIsDiscarding(false)} />
-      </Sheet>
+      </FormSheet>
     );
   }
   return (
-    <Sheet
+    <FormSheet
       title={t(step.kind === 'save' ? 'map.presets.saveCurrent' : 'map.presets.renameTitle')}
-      onClose={form.dirty ? () => setIsDiscarding(true) : showList}
+      errorMessage={errorMessage}
+      submitButton={<Button label={t('common.save')} onPress={form.submitForm} />}
+      hasUnsavedText={form.dirty}
+      onClose={form.dirty ? onClose : showList}
     >
       <FieldGroup label={t('map.presets.name')}>
         <TextField
@@ -134,8 +126,6 @@ export function PresetSheet({ currentOverlay, onOpen, onClose }: PresetSheetProp
           </InlineMessage>
         )}
       </FieldGroup>
-      {writeFailure}
-      <Button label={t('common.save')} onPress={form.submitForm} />
-    </Sheet>
+    </FormSheet>
   );
 }
