@@ -33,6 +33,16 @@ export function createPlaceFromHome(
   return createPlaceRecord({ name, ...getPointFromHome(bearingDeg, distanceKm), ...overrides });
 }
 
+export const EHO_2025 = { path: 'eho/2025' };
+/** Three lie inside the sector of 2025 (240–270°, 50 km), and two outside it. */
+export const EHO_2025_PLACES = [
+  createPlaceFromHome('Far centre', 255, 40, { category: 'onsen' }),
+  createPlaceFromHome('Wide only', 245, 10, { category: 'temple' }),
+  createPlaceFromHome('東京大神宮', 260, 5, { kana: 'とうきょうだいじんぐう' }),
+  createPlaceFromHome('Outside', 270.2, 20),
+  createPlaceFromHome('Beyond the radius', 255, 80),
+];
+
 /** `renderApp` with a home, on a `FakePlaceSource` that holds `places`. */
 export async function renderMap(options: RenderAppOptions, places: readonly PlaceRecord[] = []) {
   const placeSource = new FakePlaceSource(places);
