@@ -6,8 +6,22 @@ it.each([
   ['おおみやはちまんぐう', 'Ōmiya Hachimangū'],
   ['ゆもとおんせん', 'Yumoto Onsen'],
   ['かつうらおんせん', 'Katsuura Onsen'],
+  ['ごうらおんせん', 'Gōra Onsen'],
+  ['こうちはちまんぐう', 'Kōchi Hachimangū'],
+  ['ちょうらくじ', 'Chōrakuji'],
+  ['すさのおじんじゃ', 'Susanoo Jinja'],
+  ['いずもおおやしろ', 'Izumoōyashiro'],
+  ['しまかんこうほてる', 'Shima Kankō Hotel'],
   ['なみのうえぐう', 'Naminouegū'],
-  ['ほてるにゅーぐらんど', 'Hoteru Nyūgurando'],
 ])('writes %s as %s', (kana, expectedName) => {
+  expect(romanizePlaceName(kana)).toBe(expectedName);
+});
+
+it.each([
+  ['ほてるにゅーおーたに', 'Hotel New Ōtani'],
+  ['ぐらんどぷりんすほてるたかなわ', 'Grand Prince Hotel Takanawa'],
+  ['ひるとんとうきょうべい', 'Hilton Tōkyō Bay'],
+  ['ぐらんでぃあほうせん', 'Grandia Hōsen'],
+])('spells the loanwords of %s as %s', (kana, expectedName) => {
   expect(romanizePlaceName(kana)).toBe(expectedName);
 });

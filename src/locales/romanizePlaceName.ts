@@ -1,25 +1,38 @@
 import { toKatakana, toRomaji } from 'wanakana';
 
-/** Words that English sets apart: shrine titles, hot spring, hotel and inn. */
-const GENERIC_WORD_PATTERN =
-  /(じんじゃ|(?:だい)?じんぐう|はちまんぐう|てんまんぐう|たいしゃ|おんせん|ほてる|りょかん)/;
-/** う that starts 上, 内 or 浦 is not a long vowel: Naminoue, Katsuura. */
-const LONG_VOWEL_PATTERN = /oo|ou(?!e|chi|ra)|uu(?!e|chi|ra)/g;
+import { LOANWORDS } from './en/loanwords';
+
+/** Words that English sets apart: shrine titles, hot spring, and kinds of lodging. */
+const GENERIC_WORDS = [
+  'じんじゃ',
+  'だいじんぐう',
+  'じんぐう',
+  'はちまんぐう',
+  'てんまんぐう',
+  'たいしゃ',
+  'おんせん',
+  'りょかん',
+  'こくみんしゅくしゃ',
+  'こくさい(?=かんこう|ほてる)',
+  'かんこう(?=ほてる)',
+];
+const SEPARATE_WORD_PATTERN = new RegExp(`(${[...GENERIC_WORDS, ...Object.keys(LOANWORDS)].join('|')})`);
+const LONG_VOWELS: Readonly<Record<string, string>> = { oo: 'ō', ou: 'ō', uu: 'ū' };
+/** The first alternatives consume vowel pairs that span two words: Naminoue, Susanoo, Katsuura. */
+const VOWEL_PAIR_PATTERN = /nou(?:e|chi|ra)|noo(?![ou])|setouchi|tsuura|oo(?!o)|ou|uu/g;
 
 function romanizeWord(kana: string): string {
   // In katakana, wanakana writes ー as a doubled vowel and not as a hyphen.
-  const word = toRomaji(toKatakana(kana)).replace(LONG_VOWEL_PATTERN, (vowels) =>
-    vowels === 'uu' ? 'ū' : 'ō',
-  );
+  const word = toRomaji(toKatakana(kana)).replace(VOWEL_PAIR_PATTERN, (match) => LONG_VOWELS[match] ?? match);
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
 
-/** Hepburn for a hiragana reading: とうきょうだいじんぐう gives Tōkyō Daijingū. */
+/** Hepburn for a hiragana reading, with loanwords in their own spelling: とうきょうだいじんぐう gives Tōkyō Daijingū. */
 export function romanizePlaceName(kana: string): string {
   return kana
     .split(/\s+/)
-    .flatMap((part) => part.split(GENERIC_WORD_PATTERN))
+    .flatMap((part) => part.split(SEPARATE_WORD_PATTERN))
     .filter((word) => word !== '')
-    .map(romanizeWord)
+    .map((word) => LOANWORDS[word] ?? romanizeWord(word))
     .join(' ');
 }
