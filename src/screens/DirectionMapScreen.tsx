@@ -20,6 +20,7 @@ import {
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useDefaultedState } from '@/hooks/useDefaultedState';
 import { useDirectionSelection } from '@/hooks/useDirectionSelection';
+import { useSheetState } from '@/hooks/useSheetState';
 import { selectHome } from '@/store/profileSlice';
 import { selectSettings } from '@/store/settingsSlice';
 import type { DrawerRouteProps } from '@/types/routes';
@@ -29,26 +30,26 @@ export function DirectionMapScreen({ navigation }: DrawerRouteProps<'DirectionMa
   const home = useAppSelector(selectHome);
   const [origin, setOrigin] = useState<Origin>(HOME_ORIGIN);
   const [radiusKm, setRadiusKm] = useDefaultedState(useAppSelector(selectSettings).defaultRadiusKm);
-  const [openSheet, setOpenSheet] = useState<'directions' | 'presets' | null>(null);
+  const [openSheet, setOpenSheet] = useSheetState<'directions'>();
+  const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
   const selection = useDirectionSelection();
   const { system, directionIndexes } = selection;
   const sectors = useStyledSectors(system, directionIndexes);
   const canSavePreset = sectors.length > 0 && getOriginCoordinates(origin, home) !== null;
 
   const chooseDirections = () => setOpenSheet('directions');
-  const closeSheet = () => setOpenSheet(null);
   const openOverlay = (overlay: DirectionOverlay) => {
     setOrigin(overlay.origin);
     setRadiusKm(overlay.radiusKm);
     selection.restoreOverlay(overlay);
-    closeSheet();
+    setIsPresetSheetOpen(false);
   };
 
   const presetsButton = (
     <IconButton
       icon="bookmark-outline"
       label={t('map.presets.title')}
-      onPress={() => setOpenSheet('presets')}
+      onPress={() => setIsPresetSheetOpen(true)}
     />
   );
 
@@ -76,13 +77,13 @@ export function DirectionMapScreen({ navigation }: DrawerRouteProps<'DirectionMa
         onRadiusChange={setRadiusKm}
       />
       {openSheet === 'directions' && (
-        <DirectionSheet selection={selection} sectors={sectors} onClose={closeSheet} />
+        <DirectionSheet selection={selection} sectors={sectors} onClose={() => setOpenSheet(null)} />
       )}
-      {openSheet === 'presets' && (
+      {isPresetSheetOpen && (
         <PresetSheet
           currentOverlay={canSavePreset ? { origin, system, directionIndexes, radiusKm } : null}
           onOpen={openOverlay}
-          onClose={closeSheet}
+          onClose={() => setIsPresetSheetOpen(false)}
         />
       )}
     </Screen>

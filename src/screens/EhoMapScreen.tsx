@@ -25,6 +25,7 @@ import { MAX_YEAR, MIN_YEAR } from '@/domain/time';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useDefaultedState } from '@/hooks/useDefaultedState';
 import { useFormats } from '@/hooks/useFormats';
+import { useSheetState } from '@/hooks/useSheetState';
 import { useToday } from '@/hooks/useToday';
 import { selectSettings } from '@/store/settingsSlice';
 import type { DrawerRouteProps } from '@/types/routes';
@@ -52,7 +53,7 @@ function EhoMap({ year, onYearChange }: { year: number; onYearChange(year: numbe
   const [origin, setOrigin] = useState<Origin>(HOME_ORIGIN);
   const [widthDeg, setWidthDeg] = useDefaultedState(settings.defaultSectorWidthDeg);
   const [radiusKm, setRadiusKm] = useDefaultedState(settings.defaultRadiusKm);
-  const [isYearSheetOpen, setIsYearSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useSheetState<'year'>();
 
   const sectors = useMemo(
     () => [{ centerDeg: getEhoBearingDeg(year), widthDeg, color: colors.accent }],
@@ -74,7 +75,7 @@ function EhoMap({ year, onYearChange }: { year: number; onYearChange(year: numbe
       label={t('common.year.label')}
       value={formatYear(year)}
       style={styles.yearButton}
-      onPress={() => setIsYearSheetOpen(true)}
+      onPress={() => setOpenSheet('year')}
     />
   );
 
@@ -97,15 +98,15 @@ function EhoMap({ year, onYearChange }: { year: number; onYearChange(year: numbe
         onOriginChange={setOrigin}
         onRadiusChange={setRadiusKm}
       />
-      {isYearSheetOpen && (
+      {openSheet === 'year' && (
         <EhoYearSheet
           year={year}
           isCurrentYear={year === getEhoYear(today)}
           onSelect={(nextYear) => {
             onYearChange(nextYear);
-            setIsYearSheetOpen(false);
+            setOpenSheet(null);
           }}
-          onClose={() => setIsYearSheetOpen(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </Screen>

@@ -10,7 +10,7 @@ describe('the sector', () => {
 
     expect(getDrawnEdgesDeg()).toEqual([[240, 270]]);
     expect(screen.getByText('West-south-west')).toBeOnTheScreen();
-    expect(screen.getByText('3 Feb – 3 Feb 2026')).toBeOnTheScreen();
+    expect(screen.getByText('3 Feb 2025 – 3 Feb 2026')).toBeOnTheScreen();
   });
 
   it('narrows to 15° and drops the places outside it, without a query', async () => {
@@ -82,6 +82,21 @@ describe('the year', () => {
     await openDrawerEntry('Ehō Map');
 
     expect(screen.getByRole('button', { name: 'Year, 2027' })).toBeOnTheScreen();
+  });
+});
+
+describe('a link to another screen', () => {
+  it.each([
+    ['year', /^Year,/],
+    ['origin', /^Starting point,/],
+    ['place', /^Far centre,/],
+  ])('closes the %s sheet', async (_, buttonName) => {
+    await renderMap(EHO_2025, EHO_2025_PLACES);
+    await pressControl(buttonName);
+
+    await openDeepLink('directions');
+
+    expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
   });
 });
 

@@ -11,6 +11,7 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { getOriginCoordinates, isMunicipalityCenter, type Origin } from '@/domain/direction';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useOriginLabel } from '@/hooks/useOriginLabel';
+import { useSheetState } from '@/hooks/useSheetState';
 import { selectHome } from '@/store/profileSlice';
 
 import { DestinationResult } from './DestinationResult';
@@ -24,7 +25,7 @@ export function DestinationForm({ origin, onOriginChange }: DestinationFormProps
   const { t } = useTranslation();
   const home = useAppSelector(selectHome);
   const [destination, setDestination] = useState<Origin | null>(null);
-  const [openSheet, setOpenSheet] = useState<'origin' | 'destination' | null>(null);
+  const [openSheet, setOpenSheet] = useSheetState<'origin' | 'destination'>();
   const originCoordinates = getOriginCoordinates(origin, home);
   const destinationCoordinates = destination && getOriginCoordinates(destination, home);
   const originLabel = useOriginLabel(origin);

@@ -18,6 +18,7 @@ export function EhoSummary({ year, isWide }: { year: number; isWide: boolean }) 
   const bearingDeg = getEhoBearingDeg(year);
   const { ruby, gloss } = getDirectionTerms(useLanguage()).ehoPoints[bearingDeg];
   const { startDate, endDate } = getEhoDateRange(year);
+  const startYear = getDateParts(startDate).year;
   const endYear = getDateParts(endDate).year;
 
   const heading = (
@@ -42,9 +43,10 @@ export function EhoSummary({ year, isWide }: { year: number; isWide: boolean }) 
   );
   const dates = (
     <AppText variant="caption" color="textMuted" maxScale={MAX_SCALE}>
-      {t(endYear > year ? 'map.eho.dateRangeIntoNextYear' : 'map.eho.dateRange', {
+      {t(endYear > startYear ? 'map.eho.dateRangeIntoNextYear' : 'map.eho.dateRange', {
         startDate: formatShortMonthDay(startDate),
         endDate: formatShortMonthDay(endDate),
+        startYear,
         endYear,
       })}
     </AppText>

@@ -14,6 +14,7 @@ import {
 } from '@/domain/places';
 import { useMapView } from '@/hooks/useMapView';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { useSheetState } from '@/hooks/useSheetState';
 import { SPACING } from '@/theme';
 
 import { CategoryChips } from './CategoryChips';
@@ -57,7 +58,7 @@ export function MapWithResults({ origin, coordinates, radiusKm, sectors, ...prop
   const hasMap = useMapView().MapView !== null;
   const layout = useSheetLayout(hasMap);
   const [categories, setCategories] = useState<readonly PlaceCategory[]>(PLACE_CATEGORIES);
-  const [openResult, setOpenResult] = useState<SectorResult>();
+  const [openResult, setOpenResult] = useSheetState<SectorResult>();
   const search = usePlaceSearch(coordinates, radiusKm, categories, sectors);
 
   const getAppearance = useCallback(
@@ -94,7 +95,9 @@ export function MapWithResults({ origin, coordinates, radiusKm, sectors, ...prop
         summary={isSummaryOnMap && props.renderSummary?.({ isWide: false })}
         onChooseOrigin={chooseOrigin}
         onOriginChange={props.onOriginChange}
-        onMarkerPress={(markerId) => setOpenResult(markedResults.find(({ place }) => place.id === markerId))}
+        onMarkerPress={(markerId) =>
+          setOpenResult(markedResults.find(({ place }) => place.id === markerId) ?? null)
+        }
       />
       <ResultSheet
         layout={layout}
@@ -130,11 +133,7 @@ export function MapWithResults({ origin, coordinates, radiusKm, sectors, ...prop
         <CategoryChips categories={categories} onChange={setCategories} />
       </ResultSheet>
       {openResult && (
-        <PlaceSheet
-          result={openResult}
-          {...getAppearance(openResult)}
-          onClose={() => setOpenResult(undefined)}
-        />
+        <PlaceSheet result={openResult} {...getAppearance(openResult)} onClose={() => setOpenResult(null)} />
       )}
     </View>
   );

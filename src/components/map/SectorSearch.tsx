@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { getOriginCoordinates } from '@/domain/direction';
 import { useAppSelector } from '@/hooks/storeHooks';
+import { useSheetState } from '@/hooks/useSheetState';
 import { selectHome } from '@/store/profileSlice';
 
 import { LocationSheet, type LocationStep } from './LocationSheet';
@@ -15,7 +15,7 @@ import { NoHomeStatus } from './NoHomeStatus';
 export function SectorSearch(props: SectorSearchProps) {
   const { t } = useTranslation();
   const coordinates = getOriginCoordinates(props.origin, useAppSelector(selectHome));
-  const [locationStep, setLocationStep] = useState<LocationStep | null>(null);
+  const [locationStep, setLocationStep] = useSheetState<LocationStep>();
 
   return (
     <>

@@ -40,7 +40,7 @@ export interface DestinationCheck extends Displacement {
 }
 
 /** At 100 km this is 3.5 km, about the usual error of a municipality's centre as the home point. */
-export const NEAR_BOUNDARY_DEG = 2;
+const NEAR_BOUNDARY_DEG = 2;
 
 export function getSectorPosition(
   system: DirectionSystem,

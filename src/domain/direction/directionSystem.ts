@@ -2,7 +2,7 @@ import { getCyclicItem, getModulo } from '../cycle';
 import type { Sector } from './sector';
 
 /** The systems of equal sectors, by their number of points. */
-export const POINT_COUNTS = [8, 12, 24] as const;
+const POINT_COUNTS = [8, 12, 24] as const;
 export const DIRECTION_SYSTEMS = [...POINT_COUNTS, 'nineStar'] as const;
 
 export type PointCount = (typeof POINT_COUNTS)[number];

@@ -8,7 +8,7 @@ export const EHO_BEARINGS_DEG = [75, 165, 255, 345] as const;
 export type EhoBearingDeg = (typeof EHO_BEARINGS_DEG)[number];
 
 /** The supported dates before the first risshun belong to the previous year. */
-export const MIN_EHO_YEAR = MIN_YEAR - 1;
+const MIN_EHO_YEAR = MIN_YEAR - 1;
 
 // prettier-ignore
 const EHO_BEARING_DEG_BY_STEM: Record<Stem, EhoBearingDeg> = {

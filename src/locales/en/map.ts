@@ -35,7 +35,7 @@ export const map: typeof ja = {
     confirmPoint: 'Use this point',
   },
   homePoint: {
-    offer: 'This starts from the centre of {{municipality}}. Mark your home to get nearby directions right.',
+    offer: 'Directions start from the centre of {{municipality}}. Mark your home to make them exact.',
     accept: 'Mark my home',
     decline: 'Later',
     title: 'Set exact home point',
@@ -74,8 +74,8 @@ export const map: typeof ja = {
   },
   eho: {
     heading: '{恵方|ehō} for {{year}}',
-    dateRange: '{{startDate}} – {{endDate}}',
-    dateRangeIntoNextYear: '{{startDate}} – {{endDate}} {{endYear}}',
+    dateRange: '{{startDate}} – {{endDate}} {{endYear}}',
+    dateRangeIntoNextYear: '{{startDate}} {{startYear}} – {{endDate}} {{endYear}}',
     width: 'Fan width',
     chooseYear: 'Choose a year',
     yearRule: 'The ehō, the year’s lucky direction, holds from risshun in February until the next Setsubun.',
