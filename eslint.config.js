@@ -36,10 +36,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       // `require` defers the evaluation of data, screens and long texts until their first use.
-      '@typescript-eslint/no-require-imports': [
-        'error',
-        { allow: ['^@assets/', '^@/', '^@react-native-ai/apple$'] },
-      ],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^@assets/', '^@/'] }],
     },
   },
   { files: [...TEST_FILES, 'test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

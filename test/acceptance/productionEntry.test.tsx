@@ -46,7 +46,8 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  const [[RootComponent]] = jest.mocked(registerRootComponent).mock.calls;
+  const [RootComponent] = jest.mocked(registerRootComponent).mock.lastCall ?? [];
+  if (!RootComponent) throw new Error('index.ts registered no root component');
   render(createElement(RootComponent));
   await screen.findByRole('heading', { name: '今日' });
   await act(async () => {});

@@ -49,3 +49,7 @@ describe('normalizeNameReading', () => {
     expect(normalizeNameReading('Yamada')).toBe('Yamada');
   });
 });
+
+it('joins a separately typed voicing mark to its kana in a name', () => {
+  expect(normalizeName('すす゛')).toBe('すず');
+});

@@ -10,22 +10,22 @@ const INVISIBLE_PATTERN =
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 const READING_PATTERN = /^[ぁ-ゖゝゞー・]*$/;
 
+/** NFKC turns a separately typed ゛ into a space and a combining mark; NFC then joins the mark to its kana. */
+function foldWidth(run: string): string {
+  return run.normalize('NFKC').replace(/ /g, '').normalize('NFC');
+}
+
 /**
  * Trims `text` and folds the width of kana and Latin letters. Kanji stay as typed: Unicode normalisation
  * replaces compatibility ideographs (U+FA19 becomes U+795E), whose stroke counts differ.
  */
 export function normalizeName(text: string): string {
-  return text
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(FOLDABLE_PATTERN, (run) => run.normalize('NFKC'))
-    .replace(/\s+/g, ' ')
-    .trim();
+  return text.replace(INVISIBLE_PATTERN, '').replace(FOLDABLE_PATTERN, foldWidth).replace(/\s+/g, ' ').trim();
 }
 
 /** Converts katakana of either width to hiragana and removes spaces. Other characters remain. */
 export function normalizeNameReading(text: string): string {
-  // NFKC turns a separately typed ゛ into a space and a combining mark; NFC then joins the mark to its kana.
-  const kana = normalizeName(text).replace(/ /g, '').normalize('NFC');
+  const kana = normalizeName(text).replace(/ /g, '');
   return toHiragana(kana, { passRomaji: true, convertLongVowelMark: false });
 }
 
