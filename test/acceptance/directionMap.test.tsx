@@ -218,6 +218,17 @@ describe('a preset', () => {
     expect(screen.getByLabelText('Preset name')).toHaveDisplayValue('North');
   });
 
+  it('closes its sheet when the typed name is discarded', async () => {
+    await renderMap(DIRECTION_MAP);
+    await selectDirections('8 points', 0);
+    await startSavingPreset('North');
+    await pressControl('Close');
+
+    await pressControl('Discard');
+
+    expect(screen.queryByLabelText('Close')).toBeNull();
+  });
+
   it('cannot be saved without a direction', async () => {
     await renderMap(DIRECTION_MAP);
 

@@ -19,7 +19,7 @@ export const personalDirections: typeof ja = {
   needsBirthDate: 'Add your birth date to see your lucky directions.',
   addBirthDate: 'Add birth date',
   lucky: 'Lucky',
-  unknown: 'Nothing that holds for everyone',
+  unknown: 'No general reason against it',
   boards: { year: 'Year: {{reasons}}', month: 'Month: {{reasons}}' },
   glossary: 'What the reasons mean',
   custom: 'This is nine-star custom, not fact, and schools differ.',
