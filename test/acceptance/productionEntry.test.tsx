@@ -40,9 +40,9 @@ function listLoadedModules(): string[] {
 
 beforeAll(async () => {
   await restoreDatabaseFixture(fixture, { databaseFile: mockDatabaseFile, secureStorage: mockSecureStorage });
+  require('../../index');
   // No frame ever ends, so that the work which follows the first paint does not start.
   jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
-  require('../../index');
 });
 
 beforeEach(async () => {

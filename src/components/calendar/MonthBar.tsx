@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -14,6 +12,7 @@ import { getYearMonth, MAX_MONTH_INDEX, MIN_MONTH_INDEX, type MonthIndex } from 
 import { useAlmanacTerms } from '@/hooks/useAlmanacTerms';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormats } from '@/hooks/useFormats';
+import { useSheetState } from '@/hooks/useSheetState';
 import { SPACING } from '@/theme';
 
 import { MonthPickerSheet } from './MonthPickerSheet';
@@ -34,14 +33,12 @@ export function MonthBar({ monthIndex, currentMonthIndex, onChange }: MonthBarPr
   const { monthNames } = useAlmanacTerms();
   const { formatMonth, formatShortMonth, formatYear, formatYearMonth } = useFormats();
   const hasRoomForFullMonth = useWindowDimensions().width >= MIN_FULL_MONTH_WINDOW_WIDTH;
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useSheetState<'picker'>();
   const yearMonth = getYearMonth(monthIndex);
   const month = formatYearMonth(yearMonth);
   const isFirstMonth = monthIndex === MIN_MONTH_INDEX;
   const isLastMonth = monthIndex === MAX_MONTH_INDEX;
   useAnnouncement(month);
-  // A deep link can open another screen, which the picker would otherwise cover.
-  useFocusEffect(useCallback(() => () => setIsPickerOpen(false), []));
 
   return (
     <View>
@@ -49,7 +46,7 @@ export function MonthBar({ monthIndex, currentMonthIndex, onChange }: MonthBarPr
         <Touchable
           label={t('calendar.chooseMonth', { month })}
           style={styles.title}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={() => setOpenSheet('picker')}
         >
           <View style={styles.year}>
             <AppText variant="captionBold" color="textMuted" maxScale={1.5}>
@@ -88,11 +85,11 @@ export function MonthBar({ monthIndex, currentMonthIndex, onChange }: MonthBarPr
       </View>
       {isFirstMonth && <InlineMessage kind="info">{t('calendar.firstMonth', { month })}</InlineMessage>}
       {isLastMonth && <InlineMessage kind="info">{t('calendar.lastMonth', { month })}</InlineMessage>}
-      {isPickerOpen && (
+      {openSheet === 'picker' && (
         <MonthPickerSheet
           monthIndex={monthIndex}
           onSelect={onChange}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </View>

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Section } from '@/components/ui/Section';
+import { useSheetState } from '@/hooks/useSheetState';
 
 import { ClearAllDataSheet } from './ClearAllDataSheet';
 
 export function DataSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [openSheet, setOpenSheet] = useSheetState<'clear'>();
 
   return (
     <Section title={t('settings.appAndData')}>
@@ -26,10 +26,10 @@ export function DataSection() {
           trailingIcon={null}
           color="error"
           title={t('settings.clear.title')}
-          onPress={() => setIsConfirming(true)}
+          onPress={() => setOpenSheet('clear')}
         />
       </ListCard>
-      {isConfirming && <ClearAllDataSheet onClose={() => setIsConfirming(false)} />}
+      {openSheet === 'clear' && <ClearAllDataSheet onClose={() => setOpenSheet(null)} />}
     </Section>
   );
 }
