@@ -18,7 +18,7 @@ import { useAppSelector } from '@/hooks/storeHooks';
 import { useAppStore } from '@/hooks/useAppStore';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/Services';
-import { DEFAULT_SETTINGS } from '@/services/storage/settingsStorage';
+import { INITIAL_SETTINGS } from '@/services/storage/settingsStorage';
 import { selectSettings } from '@/store/settingsSlice';
 import { FONTS } from '@/theme';
 
@@ -51,8 +51,8 @@ export function App({ services }: { services: Services }) {
                   <AppContent />
                 </StoreProvider>
               ) : (
-                <LanguageProvider settings={DEFAULT_SETTINGS}>
-                  <ThemeProvider settings={DEFAULT_SETTINGS}>
+                <LanguageProvider settings={INITIAL_SETTINGS}>
+                  <ThemeProvider settings={INITIAL_SETTINGS}>
                     <StorageFault reason={result.reason} onRetry={retry} />
                   </ThemeProvider>
                 </LanguageProvider>

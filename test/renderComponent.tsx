@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { LanguageProvider } from '@/context/LanguageContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { ThemeProvider } from '@/context/ThemeContext';
-import { DEFAULT_SETTINGS } from '@/services/storage/settingsStorage';
+import { INITIAL_SETTINGS } from '@/services/storage/settingsStorage';
 import type { Settings } from '@/types/settings';
 import { createFakeServices } from '@dev/createFakeServices';
 
@@ -13,7 +13,7 @@ import { SqlJsDatabaseFile } from './fakes/SqlJsDatabaseFile';
 /** Renders a component that needs the theme and the language, but no store or navigation. */
 export function renderComponent(element: ReactElement, settingOverrides: Partial<Settings> = {}) {
   const services = createFakeServices({ language: 'en' }, new SqlJsDatabaseFile());
-  const settings = { ...DEFAULT_SETTINGS, ...settingOverrides };
+  const settings = { ...INITIAL_SETTINGS, ...settingOverrides };
 
   function Providers({ children }: { children: ReactNode }) {
     return (

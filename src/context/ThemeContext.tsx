@@ -9,7 +9,7 @@ import type { Settings } from '@/types/settings';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
-interface Theme {
+interface ThemeValue {
   scheme: ColorScheme;
   colors: Palette;
   resolveColor(color: Color): HexColor;
@@ -17,7 +17,7 @@ interface Theme {
   isFuriganaVisible: boolean;
 }
 
-const ThemeContext = createContext<Theme | null>(null);
+const ThemeContext = createContext<ThemeValue | null>(null);
 
 function isHexColor(color: Color): color is HexColor {
   return color.startsWith('#');
@@ -30,7 +30,7 @@ export function ThemeProvider({ settings, children }: { settings: Settings; chil
   const fontScale = useFontScale();
   const { isFuriganaVisible } = settings;
 
-  const theme = useMemo((): Theme => {
+  const theme = useMemo((): ThemeValue => {
     const colors = PALETTES[scheme];
     const resolveColor = (color: Color) => (isHexColor(color) ? color : colors[color]);
     return { scheme, colors, resolveColor, fontScale, isFuriganaVisible };
@@ -48,6 +48,6 @@ export function ThemeProvider({ settings, children }: { settings: Settings; chil
   );
 }
 
-export function useTheme(): Theme {
+export function useTheme(): ThemeValue {
   return useRequiredContext(ThemeContext, 'ThemeProvider');
 }

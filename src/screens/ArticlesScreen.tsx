@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { NextArticleCard } from '@/components/articles/NextArticleCard';
 import { OccurrenceList } from '@/components/articles/OccurrenceList';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
 import { getArticleMonthsOfYear, getCurrentArticleMonths } from '@/domain/articles';
 import { getDateParts } from '@/domain/time';
 import { useToday } from '@/hooks/useToday';
@@ -28,7 +28,7 @@ export function ArticlesScreen() {
         header={
           <View style={styles.header}>
             <NextArticleCard today={today} />
-            <SegmentedControl
+            <SegmentedButtons
               label={t('articles.range.label')}
               options={RANGES.map((value) => ({ value, label: t(`articles.range.${value}`) }))}
               value={range}

@@ -6,7 +6,7 @@ import { MonthBar } from '@/components/calendar/MonthBar';
 import { MonthHighlights } from '@/components/calendar/MonthHighlights';
 import { MonthPager } from '@/components/calendar/MonthPager';
 import { BadLinkScreen } from '@/components/faults/BadLinkScreen';
-import { IconButton } from '@/components/ui/IconButton';
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import {
@@ -44,13 +44,13 @@ export function CalendarScreen({ route, navigation }: DrawerRouteProps<'Calendar
 
   const actions = (
     <>
-      <IconButton
+      <ActionIcon
         icon="search"
         label={t('calendar.openSearch')}
         color="accent"
         onPress={() => navigation.navigate('LuckyDaySearch')}
       />
-      <IconButton
+      <ActionIcon
         icon="bookmarks-outline"
         label={t('calendar.openSavedDays')}
         color="accent"

@@ -6,8 +6,8 @@ import { DirectionSheet } from '@/components/directions/DirectionSheet';
 import { PresetSheet } from '@/components/directions/PresetSheet';
 import { useStyledSectors } from '@/components/directions/useStyledSectors';
 import { SectorSearch } from '@/components/map/SectorSearch';
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import {
@@ -46,7 +46,7 @@ export function DirectionMapScreen({ navigation }: DrawerRouteProps<'DirectionMa
   };
 
   const presetsButton = (
-    <IconButton
+    <ActionIcon
       icon="bookmark-outline"
       label={t('map.presets.title')}
       onPress={() => setIsPresetSheetOpen(true)}

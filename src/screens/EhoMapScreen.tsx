@@ -10,7 +10,7 @@ import { SectorSearch } from '@/components/map/SectorSearch';
 import { Button } from '@/components/ui/Button';
 import { DropdownButton } from '@/components/ui/DropdownButton';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
 import { SECTOR_WIDTHS_DEG } from '@/constants';
 import { useTheme } from '@/context/ThemeContext';
 import {
@@ -88,7 +88,7 @@ function EhoMap({ year, onYearChange }: { year: number; onYearChange(year: numbe
         renderSummary={({ isWide }) => <EhoSummary year={year} isWide={isWide} />}
         header={upcomingOffer}
         widthControl={
-          <SegmentedControl
+          <SegmentedButtons
             label={t('map.eho.width')}
             options={SECTOR_WIDTHS_DEG.map((value) => ({ value, label: `${value}°` }))}
             value={widthDeg}

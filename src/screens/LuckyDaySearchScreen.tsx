@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BadLinkScreen } from '@/components/faults/BadLinkScreen';
 import { LuckyDaySearch } from '@/components/search/LuckyDaySearch';
-import { IconButton } from '@/components/ui/IconButton';
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { Screen } from '@/components/ui/Screen';
 import { validateSearchParameters } from '@/domain/search';
 import { useSearchErrorMessage } from '@/hooks/useSearchErrorMessage';
@@ -19,7 +19,7 @@ export function LuckyDaySearchScreen({
   if (!preset.isValid) return <BadLinkScreen message={getErrorMessage(preset.error)} />;
 
   const savedDaysButton = (
-    <IconButton
+    <ActionIcon
       icon="bookmarks-outline"
       label={t('savedDays.title')}
       onPress={() => navigation.navigate('SavedDays')}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { SavedDayList } from '@/components/savedDays/SavedDayList';
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -28,7 +28,7 @@ export function SavedDaysScreen({ navigation }: StackRouteProps<'SavedDays'>) {
       header={{
         title: t('savedDays.title'),
         leading: 'back',
-        actions: !isEmpty && <IconButton icon="search" color="accent" {...searchAction} />,
+        actions: !isEmpty && <ActionIcon icon="search" color="accent" {...searchAction} />,
       }}
     >
       <ScrollContent>

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { DEFAULT_SETTINGS, writeSetting } from '@/services/storage/settingsStorage';
+import { INITIAL_SETTINGS, writeSetting } from '@/services/storage/settingsStorage';
 import type { Settings } from '@/types/settings';
 
 import { showNotice } from './noticeSlice';
@@ -24,7 +24,7 @@ export const saveSetting = getThunkCreator()(
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: DEFAULT_SETTINGS,
+  initialState: INITIAL_SETTINGS,
   reducers: {},
   extraReducers: (builder) => {
     builder.addCase(saveSetting.fulfilled, (state, { payload }) => ({

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { AppText } from '@/components/ui/AppText';
 import { FieldGroup } from '@/components/ui/FieldGroup';
-import { IconButton } from '@/components/ui/IconButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { TextField } from '@/components/ui/TextField';
 import { parseYear } from '@/domain/parseYear';
@@ -33,7 +33,7 @@ export function YearField({ initialYear, onChange }: YearFieldProps) {
   return (
     <FieldGroup label={t('common.year.label')}>
       <View style={styles.row}>
-        <IconButton
+        <ActionIcon
           icon="chevron-back"
           label={t('common.year.previous')}
           disabled={(year ?? initialYear) === MIN_YEAR}
@@ -48,7 +48,7 @@ export function YearField({ initialYear, onChange }: YearFieldProps) {
           style={styles.field}
           onChangeText={changeText}
         />
-        <IconButton
+        <ActionIcon
           icon="chevron-forward"
           label={t('common.year.next')}
           disabled={(year ?? initialYear) === MAX_YEAR}

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
 import { getArticleSchedule, type ArticleId } from '@/domain/articles';
 import { getDateParts, type IsoDate } from '@/domain/time';
 import { useFormats } from '@/hooks/useFormats';
@@ -45,7 +45,7 @@ export function ArticleContent({ articleId, year, today }: ArticleContentProps) 
         titleRole="heading"
       />
       {articleId === 'setsubun' && <SetsubunEhoCard year={year} />}
-      <SegmentedControl
+      <SegmentedButtons
         role="tab"
         label={t('articles.tabs.label')}
         options={TABS.map((tab) => ({ value: tab, label: t(`articles.tabs.${tab}`) }))}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { RubyText } from '@/components/ui/RubyText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -63,20 +63,20 @@ export function MonthBar({ monthIndex, currentMonthIndex, onChange }: MonthBarPr
             </RubyText>
           </View>
         </Touchable>
-        <IconButton
+        <ActionIcon
           icon="chevron-back"
           label={t('calendar.previousMonth')}
           disabled={isFirstMonth}
           onPress={() => onChange(monthIndex - 1)}
         />
-        <IconButton
+        <ActionIcon
           icon="today-outline"
           label={t('calendar.backToToday')}
           color={monthIndex === currentMonthIndex ? 'text' : 'accent'}
           disabled={monthIndex === currentMonthIndex}
           onPress={() => onChange(currentMonthIndex)}
         />
-        <IconButton
+        <ActionIcon
           icon="chevron-forward"
           label={t('calendar.nextMonth')}
           disabled={isLastMonth}
@@ -86,11 +86,7 @@ export function MonthBar({ monthIndex, currentMonthIndex, onChange }: MonthBarPr
       {isFirstMonth && <InlineMessage kind="info">{t('calendar.firstMonth', { month })}</InlineMessage>}
       {isLastMonth && <InlineMessage kind="info">{t('calendar.lastMonth', { month })}</InlineMessage>}
       {openSheet === 'picker' && (
-        <MonthPickerSheet
-          monthIndex={monthIndex}
-          onSelect={onChange}
-          onClose={() => setOpenSheet(null)}
-        />
+        <MonthPickerSheet monthIndex={monthIndex} onSelect={onChange} onClose={() => setOpenSheet(null)} />
       )}
     </View>
   );

@@ -9,7 +9,7 @@ import { getDateParts } from '@/domain/time';
 import { useFormats } from '@/hooks/useFormats';
 import { getDirectionTerms } from '@/locales/directionTerms';
 
-const MAX_SCALE = 1.4;
+const MAX_TEXT_SCALE = 1.4;
 
 /** The name and bearing of a year's ehō, and the dates that it holds for. */
 export function EhoSummary({ year, isWide }: { year: number; isWide: boolean }) {
@@ -22,27 +22,27 @@ export function EhoSummary({ year, isWide }: { year: number; isWide: boolean }) 
   const endYear = getDateParts(endDate).year;
 
   const heading = (
-    <RubyText variant="caption" color="textMuted" maxScale={MAX_SCALE}>
+    <RubyText variant="caption" color="textMuted" maxScale={MAX_TEXT_SCALE}>
       {t('map.eho.heading', { year })}
     </RubyText>
   );
   const direction = (
     <View>
       <View style={styles.direction}>
-        <RubyText variant="title" maxScale={MAX_SCALE}>
+        <RubyText variant="title" maxScale={MAX_TEXT_SCALE}>
           {ruby}
         </RubyText>
-        <AppText variant="title" color="accent" maxScale={MAX_SCALE}>{`${bearingDeg}°`}</AppText>
+        <AppText variant="title" color="accent" maxScale={MAX_TEXT_SCALE}>{`${bearingDeg}°`}</AppText>
       </View>
       {gloss !== undefined && (
-        <AppText variant="caption" maxScale={MAX_SCALE}>
+        <AppText variant="caption" maxScale={MAX_TEXT_SCALE}>
           {gloss}
         </AppText>
       )}
     </View>
   );
   const dates = (
-    <AppText variant="caption" color="textMuted" maxScale={MAX_SCALE}>
+    <AppText variant="caption" color="textMuted" maxScale={MAX_TEXT_SCALE}>
       {t(endYear > startYear ? 'map.eho.dateRangeIntoNextYear' : 'map.eho.dateRange', {
         startDate: formatShortMonthDay(startDate),
         endDate: formatShortMonthDay(endDate),

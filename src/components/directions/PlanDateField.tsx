@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { FieldGroup } from '@/components/ui/FieldGroup';
-import { IconButton } from '@/components/ui/IconButton';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { TextField } from '@/components/ui/TextField';
 import type { DateRange } from '@/domain/almanac';
@@ -37,7 +37,7 @@ export function PlanDateField({ date, month, onChange }: PlanDateFieldProps) {
   return (
     <FieldGroup label={t('personalDirections.date')}>
       <View style={styles.row}>
-        <IconButton
+        <ActionIcon
           icon="chevron-back"
           label={t('personalDirections.previousMonth')}
           disabled={previousDate === null}
@@ -51,7 +51,7 @@ export function PlanDateField({ date, month, onChange }: PlanDateFieldProps) {
           style={styles.field}
           onChangeText={changeText}
         />
-        <IconButton
+        <ActionIcon
           icon="chevron-forward"
           label={t('personalDirections.nextMonth')}
           disabled={nextDate === null}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { LinkRow } from '@/components/ui/LinkRow';
 import type { DirectionPreset } from '@/domain/direction';
 import { useDirectionFormats } from '@/hooks/useDirectionFormats';
@@ -31,13 +31,13 @@ export function PresetRow({ preset, onOpen, onRename, onDelete }: PresetRowProps
         />
       </View>
       <View style={styles.actions}>
-        <IconButton
+        <ActionIcon
           icon="create-outline"
           label={t('map.presets.rename', { name })}
           color="textMuted"
           onPress={onRename}
         />
-        <IconButton
+        <ActionIcon
           icon="trash-outline"
           label={t('map.presets.delete', { name })}
           color="textMuted"

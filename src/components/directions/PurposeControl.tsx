@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
 import { DIRECTION_PURPOSES, type DirectionPurpose } from '@/domain/direction';
 
 interface PurposeControlProps {
@@ -11,7 +11,7 @@ interface PurposeControlProps {
 export function PurposeControl({ purpose, onChange }: PurposeControlProps) {
   const { t } = useTranslation();
   return (
-    <SegmentedControl
+    <SegmentedButtons
       label={t('personalDirections.purpose')}
       options={DIRECTION_PURPOSES.map((value) => ({
         value,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { ChipGroup, FilterChip } from '@/components/ui/FilterChip';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
 import { useLanguage } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
 import { DIRECTION_SYSTEMS, type DirectionSystem } from '@/domain/direction';
@@ -26,7 +26,7 @@ export function SystemControl({ system, onChange }: SystemControlProps) {
 
   if (width >= MIN_SEGMENTED_WIDTH[language] * fontScale) {
     return (
-      <SegmentedControl
+      <SegmentedButtons
         label={t('map.directions.system')}
         options={options}
         value={system}

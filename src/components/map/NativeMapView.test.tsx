@@ -5,7 +5,7 @@ import SystemMap, { Circle, Marker, Polygon } from 'react-native-maps';
 
 import { ThemeProvider } from '@/context/ThemeContext';
 import type { MapMarker, MapViewProps } from '@/services/map/MapView';
-import { DEFAULT_SETTINGS } from '@/services/storage/settingsStorage';
+import { INITIAL_SETTINGS } from '@/services/storage/settingsStorage';
 import type { ColorScheme } from '@/theme';
 import { renderComponent } from '@test/renderComponent';
 
@@ -46,7 +46,7 @@ function advanceFrame(): void {
 
 function createMap(overrides: Partial<MapViewProps> = {}, theme: ColorScheme = 'dark') {
   return (
-    <ThemeProvider settings={{ ...DEFAULT_SETTINGS, theme }}>
+    <ThemeProvider settings={{ ...INITIAL_SETTINGS, theme }}>
       <NativeMapView {...PROPS} {...overrides} />
     </ThemeProvider>
   );

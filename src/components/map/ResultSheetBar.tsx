@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/context/ThemeContext';
 import type { PlaceSearch } from '@/hooks/usePlaceSearch';
 import { RADII, SPACING } from '@/theme';
@@ -33,7 +33,7 @@ export function ResultSheetBar({ search, isExpanded, onPress }: ResultSheetBarPr
       <AppText variant="caption" color="textMuted" maxScale={1.2} style={[styles.text, styles.note]}>
         {note}
       </AppText>
-      <IconButton
+      <ActionIcon
         icon={isExpanded ? 'chevron-down' : 'chevron-up'}
         label={t(isExpanded ? 'map.results.collapse' : 'map.results.expand')}
         color="textMuted"

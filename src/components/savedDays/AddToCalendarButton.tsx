@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/context/ServicesContext';
 import type { IsoDate } from '@/domain/time';
@@ -37,7 +37,7 @@ export function AddToCalendarButton({ date }: { date: IsoDate }) {
 
   return (
     <>
-      <IconButton icon="calendar-outline" label={t('savedDays.addToCalendar')} onPress={openEditor} />
+      <ActionIcon icon="calendar-outline" label={t('savedDays.addToCalendar')} onPress={openEditor} />
       {isDenialVisible && (
         <Sheet title={t('savedDays.calendarDenied.title')} onClose={() => setIsDenialVisible(false)}>
           <AppText color="textMuted">{t('savedDays.calendarDenied.message')}</AppText>

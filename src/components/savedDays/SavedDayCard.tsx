@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import type { IsoDate } from '@/domain/time';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useCountdownLabel } from '@/hooks/useCountdownLabel';
@@ -42,13 +42,13 @@ export function SavedDayCard({ date }: { date: IsoDate }) {
               {getCountdownLabel(date)}
             </AppText>
           </View>
-          <IconButton
+          <ActionIcon
             icon="create-outline"
             label={t('savedDays.editNote')}
             color="textMuted"
             onPress={() => setOpenSheet('note')}
           />
-          <IconButton
+          <ActionIcon
             icon="trash-outline"
             label={t('savedDays.remove.label')}
             color="textMuted"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import type { IsoDate } from '@/domain/time';
 import { useDayFormats } from '@/hooks/useDayFormats';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -12,5 +12,5 @@ export function ShareDayButton({ date }: { date: IsoDate }) {
   const { formatDayAlmanac } = useDayFormats();
   const { shareText } = useSystemActions();
   const shareDay = useSingleFlight(() => shareText(formatDayAlmanac(date)));
-  return <IconButton icon="share-outline" label={t('savedDays.share')} onPress={shareDay} />;
+  return <ActionIcon icon="share-outline" label={t('savedDays.share')} onPress={shareDay} />;
 }

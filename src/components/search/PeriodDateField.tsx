@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { FieldGroup } from '@/components/ui/FieldGroup';
-import { IconButton } from '@/components/ui/IconButton';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { PeriodField } from '@/domain/search';
 import { SPACING } from '@/theme';
@@ -28,7 +28,7 @@ export function PeriodDateField({ field, onOpenMonthPicker, ...props }: PeriodDa
           style={styles.field}
           {...props}
         />
-        <IconButton
+        <ActionIcon
           icon="calendar-outline"
           label={t(`search.period.pickMonth.${field}`)}
           color="accent"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { saveSetting, selectSettings } from '@/store/settingsSlice';
@@ -25,7 +25,7 @@ export function DisplaySection() {
           onChange={(value) => dispatch(saveSetting({ key: 'isFuriganaVisible', value }))}
         />
         <SettingRow title={t('settings.language')}>
-          <SegmentedControl
+          <SegmentedButtons
             label={t('settings.language')}
             options={LANGUAGE_SETTINGS.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
             value={settings.language}
@@ -33,7 +33,7 @@ export function DisplaySection() {
           />
         </SettingRow>
         <SettingRow title={t('settings.theme')}>
-          <SegmentedControl
+          <SegmentedButtons
             label={t('settings.theme')}
             options={THEME_SETTINGS.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
             value={settings.theme}

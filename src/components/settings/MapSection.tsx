@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/Card';
 import { RadiusSlider } from '@/components/ui/RadiusSlider';
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
 import { SECTOR_WIDTHS_DEG } from '@/constants';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { saveSetting, selectSettings } from '@/store/settingsSlice';
@@ -19,7 +19,7 @@ export function MapSection() {
     <Section title={t('settings.maps')}>
       <ListCard>
         <SettingRow title={t('settings.defaultSectorWidth')}>
-          <SegmentedControl
+          <SegmentedButtons
             label={t('settings.defaultSectorWidth')}
             options={SECTOR_WIDTHS_DEG.map((value) => ({ value, label: `${value}°` }))}
             value={settings.defaultSectorWidthDeg}

@@ -10,8 +10,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { dismissNotice, selectNotice } from '@/store/noticeSlice';
 import { ENTRANCE_DURATION_MS, RADII, SPACING } from '@/theme';
 
+import { ActionIcon } from './ActionIcon';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 
 const DISPLAY_DURATION_MS = 6000;
 
@@ -39,7 +39,7 @@ export function NoticeBar() {
       <AppText variant="caption" color="background" style={styles.message}>
         {message}
       </AppText>
-      <IconButton
+      <ActionIcon
         icon="close"
         label={t('common.dismiss')}
         color="background"

@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/context/ThemeContext';
 
-import { Header, type HeaderProps } from './Header';
+import { AppBar, type AppBarProps } from './AppBar';
 
 interface ScreenProps {
-  header?: HeaderProps;
+  header?: AppBarProps;
   children: ReactNode;
 }
 
@@ -17,7 +17,7 @@ export function Screen({ header, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
-      {header && <Header {...header} />}
+      {header && <AppBar {...header} />}
       {children}
     </View>
   );

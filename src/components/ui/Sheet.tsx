@@ -8,8 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/ThemeContext';
 import { RADII, SPACING } from '@/theme';
 
+import { ActionIcon } from './ActionIcon';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 
 interface SheetProps {
   /** Plain text. It names the dialog, and is its heading unless `heading` is given. */
@@ -65,7 +65,7 @@ export function Sheet({ title, heading, isFullHeight, footer, onClose, children 
                 </AppText>
               )}
             </View>
-            <IconButton icon="close" label={t('common.close')} color="textMuted" onPress={onClose} />
+            <ActionIcon icon="close" label={t('common.close')} color="textMuted" onPress={onClose} />
           </View>
           {isFullHeight ? (
             <View style={styles.fill}>{children}</View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { ActionIcon } from '@/components/ui/ActionIcon';
 import { useTheme } from '@/context/ThemeContext';
 import type { Weather } from '@/hooks/useWeather';
 import { SIZES } from '@/theme';
@@ -13,7 +13,7 @@ export function RetryButton({ weather: { isLoading, retry } }: { weather: Weathe
   return isLoading ? (
     <ActivityIndicator aria-label={t('weather.loading')} color={colors.textMuted} style={styles.spinner} />
   ) : (
-    <IconButton icon="refresh" color="accent" label={t('common.retry')} onPress={retry} />
+    <ActionIcon icon="refresh" color="accent" label={t('common.retry')} onPress={retry} />
   );
 }
 

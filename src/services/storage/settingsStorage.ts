@@ -6,7 +6,7 @@ import { LANGUAGE_SETTINGS, THEME_SETTINGS, type Settings } from '@/types/settin
 
 import type { Table, Transaction } from './Transaction';
 
-export const DEFAULT_SETTINGS: Settings = {
+export const INITIAL_SETTINGS: Settings = {
   isFuriganaVisible: true,
   defaultSectorWidthDeg: 30,
   defaultRadiusKm: DEFAULT_RADIUS_KM,
@@ -30,7 +30,7 @@ function getSettingTable<Key extends keyof Settings>(key: Key): Table<Settings[K
 
 export async function readSettings(transaction: Transaction): Promise<Settings> {
   const readSetting = async <Key extends keyof Settings>(key: Key): Promise<Settings[Key]> =>
-    (await transaction.readRow(getSettingTable(key), key)) ?? DEFAULT_SETTINGS[key];
+    (await transaction.readRow(getSettingTable(key), key)) ?? INITIAL_SETTINGS[key];
 
   return {
     isFuriganaVisible: await readSetting('isFuriganaVisible'),

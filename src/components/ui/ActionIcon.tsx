@@ -5,7 +5,7 @@ import { RADII, SIZES, type Color } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps {
+interface ActionIconProps {
   icon: IconName;
   label: string;
   color?: Color;
@@ -13,7 +13,7 @@ interface IconButtonProps {
   onPress(): void;
 }
 
-export function IconButton({ icon, color, ...props }: IconButtonProps) {
+export function ActionIcon({ icon, color, ...props }: ActionIconProps) {
   return (
     <Touchable style={styles.button} {...props}>
       <Icon name={icon} size={24} color={color} />

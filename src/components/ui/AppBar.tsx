@@ -5,30 +5,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES } from '@/theme';
 
+import { ActionIcon } from './ActionIcon';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 
-export interface HeaderProps {
+export interface AppBarProps {
   title: string;
   /** `menu` on a drawer screen, `back` on a stack screen. */
   leading: 'menu' | 'back';
   actions?: ReactNode;
 }
 
-export function Header({ title, leading, actions }: HeaderProps) {
+export function AppBar({ title, leading, actions }: AppBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
       {leading === 'menu' ? (
-        <IconButton
+        <ActionIcon
           icon="menu-outline"
           label={t('common.openMenu')}
           onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         />
       ) : (
-        <IconButton
+        <ActionIcon
           icon="chevron-back"
           label={t('common.back')}
           onPress={() => navigation.isFocused() && navigation.goBack()}

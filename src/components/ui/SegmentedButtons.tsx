@@ -6,7 +6,7 @@ import { RADII, SIZES } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-interface SegmentedControlProps<Value> {
+interface SegmentedButtonsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -16,14 +16,14 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value extends string | number>({
+export function SegmentedButtons<Value extends string | number>({
   label,
   options,
   value,
   role = 'radio',
   style,
   onChange,
-}: SegmentedControlProps<Value>) {
+}: SegmentedButtonsProps<Value>) {
   const { colors } = useTheme();
   return (
     <View
