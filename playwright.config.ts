@@ -22,7 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: ['flows/*.spec.ts', 'accessibility.spec.ts'] },
-    { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } } },
+    { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
     command: `npm run dev -- --port ${port}`,

@@ -6,7 +6,8 @@ import { listScreenStates, openScreenState } from './support/screenStates';
 import { test } from './support/test';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const LAYOUT_DURATION_MS = 400;
+/** After a resize, the map's sheet animates to its new position. */
+const LAYOUT_DURATION_MS = 1000;
 
 const PHONES = [
   { name: '390', width: 390, height: 844, insets: { top: 47, bottom: 34 } },

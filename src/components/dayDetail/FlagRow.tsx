@@ -31,7 +31,7 @@ export function FlagRow({ flag }: { flag: DayFlag | MinorFlag }) {
             <FlagDot flag={dayFlag} />
           </View>
         )}
-        <RubyText variant="term" color={dayFlag} style={styles.term}>
+        <RubyText align="left" variant="term" color={dayFlag} style={styles.term}>
           {term.ruby}
         </RubyText>
         <InfoIcon />

@@ -37,18 +37,26 @@ export function TermSheet({ date, topic, onClose }: TermSheetProps) {
   return (
     <Sheet title={term.label} heading={heading} onClose={onClose}>
       <RubyText variant="bodyBold">{summary}</RubyText>
-      <RubyText variant="paragraph">{explanation}</RubyText>
-      {goodHours !== undefined && <RubyText variant="paragraph">{goodHours}</RubyText>}
+      <RubyText variant="paragraph" hasUniformLinePitch>
+        {explanation}
+      </RubyText>
+      {goodHours !== undefined && (
+        <RubyText variant="paragraph" hasUniformLinePitch>
+          {goodHours}
+        </RubyText>
+      )}
       <Card backgroundColor="background" style={styles.rule}>
         <AppText variant="captionBold" color="accent" role="heading">
           {t('dayDetail.sheet.rule')}
         </AppText>
-        <RubyText variant="paragraph">{rule}</RubyText>
+        <RubyText variant="paragraph" hasUniformLinePitch>
+          {rule}
+        </RubyText>
       </Card>
       {note !== null && <CaveatText>{note}</CaveatText>}
       {category !== null && background !== null && (
         <Section title={t('dayDetail.sheet.background', { category: getLabelMarkup(category) })}>
-          <RubyText variant="paragraph" color="textMuted">
+          <RubyText variant="paragraph" hasUniformLinePitch color="textMuted">
             {background}
           </RubyText>
         </Section>

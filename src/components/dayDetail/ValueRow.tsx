@@ -62,7 +62,9 @@ interface ValueProps {
 function JapaneseValue({ category, value, detail }: ValueProps) {
   return (
     <View style={[styles.texts, styles.onBaseline]}>
-      <RubyText color="textMuted">{category.ruby}</RubyText>
+      <RubyText align="left" color="textMuted">
+        {category.ruby}
+      </RubyText>
       <View style={[styles.value, styles.onBaseline]}>
         <RubyText variant="term" align="right">
           {value.ruby}
