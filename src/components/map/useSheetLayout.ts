@@ -8,9 +8,8 @@ import { SIZES } from '@/theme';
 export const SHEET_BAR_HEIGHT = 48;
 export const SNAP_INDEXES = { barOnly: 0, half: 1, expanded: 2 } as const;
 
-const HALF_HEIGHT_RATIO = 0.53;
-/** Enough for the message and the origin button. */
-const UNAVAILABLE_MAP_HEIGHT = 180;
+/** Without a map, the rest is enough for the message and the origin button. */
+const HALF_HEIGHT_PERCENTS = { withMap: 53, withoutMap: 63 };
 
 export type SheetLayout = ReturnType<typeof useSheetLayout>;
 
@@ -23,13 +22,10 @@ export function useSheetLayout(hasMap: boolean) {
 
   const containerHeight = measuredHeight || estimatedHeight;
   const barOnlyHeight = SHEET_BAR_HEIGHT + safeArea.bottom;
-  const halfHeight = hasMap
-    ? Math.round(containerHeight * HALF_HEIGHT_RATIO)
-    : containerHeight - UNAVAILABLE_MAP_HEIGHT;
-  const snapPoints = useMemo(
-    () => [barOnlyHeight, halfHeight, containerHeight],
-    [barOnlyHeight, halfHeight, containerHeight],
-  );
+  const halfPercent = hasMap ? HALF_HEIGHT_PERCENTS.withMap : HALF_HEIGHT_PERCENTS.withoutMap;
+  const halfHeight = Math.round((containerHeight * halfPercent) / 100);
+  // Percentages: points in pixels reach the sheet after its own new height, and leave it misplaced.
+  const snapPoints = useMemo(() => [barOnlyHeight, `${halfPercent}%`, '100%'], [barOnlyHeight, halfPercent]);
 
   const isExpanded = snapIndex === SNAP_INDEXES.expanded;
   const collapseSheet = useCallback(() => setSnapIndex(SNAP_INDEXES.half), []);
