@@ -26,7 +26,7 @@ export const common = {
   },
   discard: {
     keepEditing: '入力に戻る',
-    title: '入力した内容を破棄しますか？',
+    title: '入力を破棄しますか？',
     message: '入力した内容は、まだ保存されていません。',
     confirm: '破棄する',
   },

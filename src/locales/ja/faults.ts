@@ -1,14 +1,14 @@
 export const faults = {
   render: {
-    title: '画面を表示できませんでした',
+    title: '画面を表示できません',
     message: '保存したデータは失われていません。',
   },
   clock: {
-    title: '端末の日付を確かめてください',
+    title: '日付をご確認ください',
     message: '日和の暦は{{minYear}}年から{{maxYear}}年までです。端末の設定で日付を直すと、そのまま使えます。',
   },
   unreadable: {
-    title: '保存データを開けませんでした',
+    title: '保存データを開けません',
     message: '何も削除していません。端末のロックと空き容量を確かめて、もう一度お試しください。',
   },
   newerVersion: {
