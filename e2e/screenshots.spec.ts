@@ -6,8 +6,9 @@ import { listScreenStates, openScreenState } from './support/screenStates';
 import { test } from './support/test';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-/** After a resize, the map's sheet animates to its new position. */
-const LAYOUT_DURATION_MS = 1000;
+const CAPTURE_INTERVAL_MS = 400;
+/** A spinner never comes to rest. */
+const MAX_CAPTURE_COUNT = 6;
 
 const PHONES = [
   { name: '390', width: 390, height: 844, insets: { top: 47, bottom: 34 } },
@@ -29,6 +30,25 @@ async function emulatePhone(page: Page, { width, height, insets }: (typeof PHONE
   await page.setViewportSize({ width, height });
 }
 
+/** A browser scrolls a clipping view to follow a click or a resize. A phone never does. */
+function resetClippedViews(): void {
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+  }
+}
+
+/** Captures until two images are equal, since a resize starts layouts and animations. */
+async function captureWhenStable(page: Page, path: string): Promise<void> {
+  let previousImage: Buffer | undefined;
+  for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
+    await page.waitForTimeout(CAPTURE_INTERVAL_MS);
+    await page.evaluate(resetClippedViews);
+    const image = await page.screenshot({ path });
+    if (previousImage?.equals(image)) return;
+    previousImage = image;
+  }
+}
+
 for (const state of listScreenStates()) {
   for (const variant of VARIANTS) {
     const name = `${state.name}.${variant.name}`;
@@ -38,8 +58,7 @@ for (const state of listScreenStates()) {
       await openScreenState(page, state, variant.scenario);
       for (const phone of PHONES) {
         await emulatePhone(page, phone);
-        await page.waitForTimeout(LAYOUT_DURATION_MS);
-        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${phone.name}.png` });
+        await captureWhenStable(page, `${OUTPUT_DIRECTORY}/${name}.${phone.name}.png`);
       }
     });
   }
