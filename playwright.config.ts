@@ -10,6 +10,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   // The first page of a run waits for Metro's cold bundle.
   timeout: 240_000,
   expect: { timeout: 20_000 },

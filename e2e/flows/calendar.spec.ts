@@ -24,6 +24,14 @@ async function dragTouch(page: Page, start: Point, end: Point): Promise<void> {
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** The pager ignores a tap until the visible page's offset is exactly 0. */
+async function waitUntilPagerRests(page: Page): Promise<void> {
+  const visiblePage = page.locator('[style*="translateX"]:not([aria-hidden="true"])', {
+    has: page.getByRole('button', { name: /^15 / }),
+  });
+  await expect(visiblePage.last()).toHaveAttribute('style', /translateX\(0px\)/);
+}
+
 function getMonthTitle(page: Page, month: string) {
   return page.getByRole('button', { name: `${month}, choose a month` });
 }
@@ -47,6 +55,7 @@ test('a swipe to the left brings in the next month, whose days open', async ({ p
   await dragTouch(page, { x: 330, y: GRID_Y }, { x: 80, y: GRID_Y });
 
   await expect(getMonthTitle(page, 'August 2027')).toBeVisible();
+  await waitUntilPagerRests(page);
   await page.getByRole('button', { name: /^15 August/ }).tap();
   await expect(page.getByRole('heading', { name: 'Sun 15 August' })).toBeVisible();
 });
