@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { deviceDatabaseFile } from '@/services/storage/deviceDatabaseFile';
 
 import { createFakeServices, type FakeServices } from './createFakeServices';
+import { lockClippedViews } from './lockClippedViews';
 import { PhoneFrame } from './PhoneFrame';
 import { seedScenario } from './seedScenario';
 import { takeUrlScenario } from './takeUrlScenario';
@@ -36,6 +37,7 @@ function ScenarioApp({ services }: { services: Promise<FakeServices> }) {
 if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PhoneFrame);
 } else {
+  lockClippedViews();
   const services = prepareServices();
   registerRootComponent(() => (
     <Suspense>

@@ -30,19 +30,11 @@ async function emulatePhone(page: Page, { width, height, insets }: (typeof PHONE
   await page.setViewportSize({ width, height });
 }
 
-/** A browser scrolls a clipping view to follow a click or a resize. A phone never does. */
-function resetClippedViews(): void {
-  for (const element of document.querySelectorAll('div')) {
-    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
-  }
-}
-
 /** Captures until two images are equal, since a resize starts layouts and animations. */
 async function captureWhenStable(page: Page, path: string): Promise<void> {
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
     await page.waitForTimeout(CAPTURE_INTERVAL_MS);
-    await page.evaluate(resetClippedViews);
     const image = await page.screenshot({ path });
     if (previousImage?.equals(image)) return;
     previousImage = image;
