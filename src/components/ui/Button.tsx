@@ -55,6 +55,7 @@ export function Button({ label, appearance = 'primary', icon, isCompact, style, 
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.tight,
     borderRadius: RADII.pill,

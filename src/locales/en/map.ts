@@ -25,7 +25,7 @@ export const map: typeof ja = {
     homeCenterDescription: 'Centre of {{municipality}}',
     homePointDescription: 'Your exact point in {{municipality}}',
     search: 'Search for a city',
-    searchPlaceholder: 'City, in kanji, kana or rōmaji',
+    searchPlaceholder: 'City or town name',
     noMatch: 'Nothing found. Enter the name of a city, town or village in kanji, kana or rōmaji.',
     municipalities: 'Cities, towns and villages',
     choosePoint: 'Choose a point on the map',
