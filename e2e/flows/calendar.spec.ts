@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { expect, openApp, openDrawerEntry, pressButton, test } from '../support/test';
 
 const TOUCH_STEP_COUNT = 10;
+/** A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it. */
+const TOUCH_REST_MS = 300;
 /** A height that lies within the grid of July 2027. */
 const GRID_Y = 480;
 
@@ -21,6 +23,7 @@ async function dragTouch(page: Page, start: Point, end: Point): Promise<void> {
     const y = start.y + ((end.y - start.y) * step) / TOUCH_STEP_COUNT;
     await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
   }
+  await page.waitForTimeout(TOUCH_REST_MS);
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
