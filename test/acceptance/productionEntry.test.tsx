@@ -32,7 +32,7 @@ jest.mock('expo-sqlite', () => ({
 }));
 
 const DEFERRED_MODULE_PATTERN =
-  /assets\/data\/|\/(ja|en)\/(fortuneTexts|glossary|articleTexts)\/|node_modules\/(react-native-maps|@gorhom|@shopify)\//;
+  /assets\/data\/|\/(ja|en)\/(fortuneTexts|glossary|articleTexts)\/|node_modules\/(react-native-maps|@gorhom|@shopify|@turf)\//;
 
 function listLoadedModules(): string[] {
   return Object.keys(require.cache);
